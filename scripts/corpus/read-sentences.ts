@@ -1,0 +1,73 @@
+import { type Gap, textOf, type Word } from './printed-words';
+import { bareHeading, type Section } from './read-sections';
+import { endsWithStop, leadsOn, splitSentences } from './sentence-ends';
+
+/** What a passage never divides. A table is part of the sentence that introduces it. */
+export interface Sentence {
+  gap: Gap;
+  text: string;
+  pages: number[];
+  title: string;
+  subtitle: string;
+  /** The side note or our own topic over it, or ''. */
+  topic: string;
+}
+
+/** Side notes were running heads, so one says nothing of a paragraph that starts further on. */
+const SIDE_NOTE_REACH_IN_PAGES = 1;
+
+function extend(sentence: Sentence, rest: Sentence, gap: Gap) {
+  sentence.text += gap + rest.text;
+  sentence.pages = pagesOf([sentence, rest]);
+}
+
+export function pagesOf(sentences: Sentence[]): number[] {
+  return [...new Set(sentences.flatMap(({ pages }) => pages))];
+}
+
+export function readSentences({ title, subtitle, blocks }: Section): Sentence[] {
+  const sentences: Sentence[] = [];
+  let sideNote = { page: 0, text: '' };
+  let interrupted = false;
+
+  function sentenceOf(words: Word[], topic: string): Sentence {
+    const pages = [...new Set(words.map(({ page }) => page))];
+    return { gap: words[0]?.gap ?? ' ', text: textOf(words), pages, title, subtitle, topic };
+  }
+
+  function addTable(rows: Word[]) {
+    const table = sentenceOf(rows, '');
+    const introduction = sentences.at(-1);
+    if (introduction) extend(introduction, table, '\n\n');
+    else sentences.push({ ...table, gap: '\n\n' });
+  }
+
+  function addParagraph(words: Word[]) {
+    const isNearNote = words.some(({ page }) => page <= sideNote.page + SIDE_NOTE_REACH_IN_PAGES);
+    const topic = isNearNote ? bareHeading(sideNote.text) : '';
+    const [first, ...rest] = splitSentences(words).map((part) => sentenceOf(part, topic));
+    if (!first) return;
+
+    const last = sentences.at(-1);
+    const gap = last ? joiningGap(last.text, first.text, interrupted) : null;
+    if (last && gap) extend(last, first, gap);
+    else sentences.push(first);
+    sentences.push(...rest);
+  }
+
+  for (const block of blocks) {
+    if (block.kind === 'side-note') sideNote = block;
+    if (block.kind === 'table') addTable(block.rows);
+    if (block.kind === 'paragraph') addParagraph(block.words);
+    interrupted = block.kind === 'picture' || block.kind === 'side-note';
+  }
+  return sentences;
+}
+
+/** How a sentence runs on into the next block, or null where it has ended. */
+function joiningGap(before: string, after: string, interrupted: boolean): Gap | null {
+  const startsInLowerCase = /^\p{Ll}/u.test(after);
+  if (!interrupted) return leadsOn(before) || startsInLowerCase ? '\n\n' : null;
+  const announcesPicture = /:—?$/.test(before);
+  return !announcesPicture && (startsInLowerCase || !endsWithStop(before)) ? ' ' : null;
+}
