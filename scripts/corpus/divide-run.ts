@@ -1,8 +1,8 @@
 import { itemAt } from '../../lib/item-at';
 import type { Sentence } from './read-sentences';
 
-export const MIN_WORDS = 60;
-export const MAX_WORDS = 200;
+const MIN_WORDS = 60;
+const MAX_WORDS = 200;
 const IDEAL_WORDS = 130;
 
 /** What each flaw costs, on a scale where 30 words off the ideal length cost 9 and 60 cost 36. */
@@ -15,7 +15,7 @@ const COST = {
 };
 
 const POINTS_BACK =
-  /^([([]|(He|She|It|They|His|Her|Its|Their|This|These|That|Such|Thus|But|And|For|So|Hence)\b)/;
+  /^([([]|(he|she|it|they|his|her|its|their|thus|but|and|for|so|hence|(\w+ )?(this|these|such))\b)/i;
 
 export function countWords(text: string): number {
   return text.split(/\s+/).filter((piece) => /[\p{L}\d]/u.test(piece)).length;

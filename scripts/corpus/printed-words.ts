@@ -50,6 +50,8 @@ export function wordsOf(element: HtmlNode, pages: PageIndex, firstGap: Gap): Wor
     const last = words.at(-1);
     // Italics and corrections can start or end inside a word.
     if (last && gap === null) last.text += text;
+    // A thin space sets off the outer of two closing quotation marks.
+    else if (last && gap === ' ' && text === '”') last.text += gap + text;
     else words.push({ gap: last && gap ? gap : firstGap, text, page });
     gap = null;
   }

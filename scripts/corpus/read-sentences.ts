@@ -1,6 +1,7 @@
 import { type Gap, textOf, type Word } from './printed-words';
+import type { Block } from './read-blocks';
 import { bareHeading, type Section } from './read-sections';
-import { endsWithStop, leadsOn, splitSentences } from './sentence-ends';
+import { announces, endsWithStop, splitSentences } from './sentence-ends';
 
 /** What a passage never divides. A table is part of the sentence that introduces it. */
 export interface Sentence {
@@ -28,7 +29,7 @@ export function pagesOf(sentences: Sentence[]): number[] {
 export function readSentences({ title, subtitle, blocks }: Section): Sentence[] {
   const sentences: Sentence[] = [];
   let sideNote = { page: 0, text: '' };
-  let interrupted = false;
+  let previousKind: Block['kind'] | undefined;
 
   function sentenceOf(words: Word[], topic: string): Sentence {
     const pages = [...new Set(words.map(({ page }) => page))];
@@ -49,7 +50,7 @@ export function readSentences({ title, subtitle, blocks }: Section): Sentence[] 
     if (!first) return;
 
     const last = sentences.at(-1);
-    const gap = last ? joiningGap(last.text, first.text, interrupted) : null;
+    const gap = last ? joiningGap(last.text, first.text, previousKind) : null;
     if (last && gap) extend(last, first, gap);
     else sentences.push(first);
     sentences.push(...rest);
@@ -59,15 +60,18 @@ export function readSentences({ title, subtitle, blocks }: Section): Sentence[] 
     if (block.kind === 'side-note') sideNote = block;
     if (block.kind === 'table') addTable(block.rows);
     if (block.kind === 'paragraph') addParagraph(block.words);
-    interrupted = block.kind === 'picture' || block.kind === 'side-note';
+    previousKind = block.kind;
   }
   return sentences;
 }
 
-/** How a sentence runs on into the next block, or null where it has ended. */
-function joiningGap(before: string, after: string, interrupted: boolean): Gap | null {
-  const startsInLowerCase = /^\p{Ll}/u.test(after);
-  if (!interrupted) return leadsOn(before) || startsInLowerCase ? '\n\n' : null;
-  const announcesPicture = /:—?$/.test(before);
-  return !announcesPicture && (startsInLowerCase || !endsWithStop(before)) ? ' ' : null;
+/** How a sentence runs on into the next paragraph, or null where it does not. */
+function joiningGap(before: string, after: string, previousKind?: Block['kind']): Gap | null {
+  const isAfterPicture = previousKind === 'picture';
+  if (announces(before)) {
+    const announcesPicture = isAfterPicture && !/^[“"]/.test(after);
+    return announcesPicture ? null : '\n\n';
+  }
+  if (isAfterPicture && !endsWithStop(before)) return ' ';
+  return /[;,—]$/.test(before) || /^\p{Ll}/u.test(after) ? '\n\n' : null;
 }

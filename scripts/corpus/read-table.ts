@@ -31,13 +31,17 @@ function firstColumnsOfGroups(rows: Cell[][]): number[] {
   return [0, ...gutters.map(({ column }) => column + 1)];
 }
 
-function lineOf(cells: Cell[]): Word[] {
-  const filled = cells.filter(({ text }) => !/^[—=]?$/.test(text));
-  const [first] = filled;
-  if (!first) return [];
-  const line = filled.map(({ text }) => text).join(' — ');
-  // A row's number reads as a label and not as one more column.
-  return [{ gap: '\n', text: line.replace(/^(\d+\.?|No\.) — /, '$1 '), page: first.page }];
+const FILLER = /^[—=?]?$/;
+const ROW_NUMBER = /^(\d+\.?|No\.)$/;
+
+/** A row as "1 name: value, value". A head with an empty corner is only its values. */
+function lineOf(cells: Cell[]): string {
+  const texts = cells.map(({ text }) => text).filter((text) => !FILLER.test(text));
+  if (cells[0]?.text === '') return texts.join(', ');
+  const labelLength = ROW_NUMBER.test(texts[0] ?? '') ? 2 : 1;
+  const label = texts.slice(0, labelLength).join(' ');
+  const values = texts.slice(labelLength).join(', ');
+  return values ? `${label.replace(/\.$/, '')}: ${values}` : label;
 }
 
 /** A table for a narrow card: one row a line, and side-by-side groups one after another. */
@@ -47,10 +51,15 @@ export function readTable($: CheerioAPI, table: HtmlNode, pages: PageIndex): Wor
     .toArray()
     .map((row) => readCells($, row, pages));
 
-  return firstColumnsOfGroups(rows).flatMap((start, index, starts) => {
+  const lines = firstColumnsOfGroups(rows).flatMap((start, index, starts) => {
     const end = starts[index + 1] ?? Infinity;
-    return rows.flatMap((row) =>
-      lineOf(row.filter(({ column }) => column >= start && column < end)),
-    );
+    return rows.flatMap((row): Word[] => {
+      const cells = row.filter(({ column }) => column >= start && column < end);
+      const [first] = cells;
+      const text = lineOf(cells);
+      return first && text ? [{ gap: first.span > 1 ? '\n\n' : '\n', text, page: first.page }] : [];
+    });
   });
+  // The column heads that each group repeats are needed once.
+  return lines.filter(({ text }, index) => index === 0 || text !== lines[0]?.text);
 }

@@ -2,7 +2,7 @@ import { itemAt } from '../../lib/item-at';
 import { CorpusError } from './corpus-error';
 import { shortHash } from './hash';
 import type { Sentence } from './read-sentences';
-import { leadsOn } from './sentence-ends';
+import { announces } from './sentence-ends';
 import type { Omission, SentenceMark, Source } from './source';
 
 function indexOf(sentences: Sentence[], { page, hash }: SentenceMark, { id }: Source): number {
@@ -42,8 +42,8 @@ export function selectRuns(sentences: Sentence[], source: Source): Sentence[][] 
     const range = ranges.find(({ from, to }) =>
       sentence.pages.every((page) => page >= from && page <= to),
     );
-    // A sentence that still leads on announces a picture, which a card cannot show.
-    if (!range || omitted.has(sentence) || leadsOn(sentence.text)) {
+    // What a sentence announces is part of it by now, unless that was a picture.
+    if (!range || omitted.has(sentence) || announces(sentence.text)) {
       previous = null;
       continue;
     }

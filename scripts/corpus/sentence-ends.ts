@@ -2,16 +2,18 @@ import type { Word } from './printed-words';
 
 const ABBREVIATIONS = new Set(
   `p pp ff vol vols bk c ch cap chap lib tom fol pl fig figs no nos pt sect ed op cit loc seq cf viz
-   vs ms mss mr mrs messrs dr st sr fr prof rev mt hist cod bull vat nat`.split(/\s+/),
+   vs ms mss mr mrs messrs dr st sr fr prof rev mt hist cod bull vat nat bib amer roy cav`.split(
+    /\s+/,
+  ),
 );
 
 export function endsWithStop(text: string): boolean {
-  return /[.?!][”’"')\]]*$/.test(text);
+  return /[.?!][”’"')\] ]*$/.test(text);
 }
 
-/** Whether the text announces or leads into what follows it. */
-export function leadsOn(text: string): boolean {
-  return /[:;,—]$/.test(text);
+/** Whether the text ends in a colon, and so needs what follows it. */
+export function announces(text: string): boolean {
+  return /:—?$/.test(text);
 }
 
 function isAbbreviation(text: string): boolean {
@@ -32,11 +34,14 @@ function endsSentence(word: Word, next: Word): boolean {
   return /^[“‘"'([]*\p{Lu}/u.test(next.text) && !isAbbreviation(word.text);
 }
 
+/** Verse and lists are parted only at the ends of lines. */
 export function splitSentences(paragraph: Word[]): Word[][] {
+  const hasLines = paragraph.some(({ gap }) => gap === '\n');
   const sentences: Word[][] = [];
   let start = 0;
   paragraph.forEach((word, index) => {
     const next = paragraph[index + 1];
+    if (hasLines && next?.gap === ' ') return;
     if (next && !endsSentence(word, next)) return;
     sentences.push(paragraph.slice(start, index + 1));
     start = index + 1;

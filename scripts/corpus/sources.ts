@@ -39,6 +39,13 @@ export const SOURCES: Source[] = [
       { from: 41, to: 58, topic: 'Directions, colours and year bearers' },
     ],
     omissions: OMISSIONS['thomas-1884'],
+    // One paragraph gives the meanings of all twenty signs.
+    splits: [
+      { page: 51, hash: 'fa3623d884', topic: 'Meanings of the signs of the east' },
+      { page: 51, hash: '5a8d00dc7d', topic: 'Meanings of the signs of the south' },
+      { page: 51, hash: '58ba0ff270', topic: 'Meanings of the signs of the west' },
+      { page: 51, hash: '093ed5dcc4', topic: 'Meanings of the signs of the north' },
+    ],
   },
   {
     id: 'bancroft-1883-v2',
