@@ -80,7 +80,7 @@ export const DEITIES = {
     gloss: 'goddess of love and flowers',
     source: alexander(77),
   },
-  xolotl: { name: 'Xolotl', gloss: 'dog god, the twin', source: spence(348) },
+  xolotl: { name: 'Xolotl', gloss: 'twin of the feathered serpent', source: spence(344) },
 } satisfies Record<string, Deity>;
 
 export function patronFact({ deity, differs }: Patronage, listedAt: PageReference): Fact {

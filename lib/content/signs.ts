@@ -1,7 +1,7 @@
 import { SIGN_COUNT } from '../calendar/pair';
 import { itemAt } from '../item-at';
 import { DEITIES, patronFact, type Patronage } from './deities';
-import { alexander, spence, thomas, type Fact } from './fact';
+import { spence, thomas, type Fact } from './fact';
 
 export interface DaySign {
   /** An English respelling, with the stress in capitals. */
@@ -19,10 +19,10 @@ interface SignEntry extends Omit<DaySign, 'patron' | 'direction'> {
 
 /** The signs take these in turn, from Cipactli in the east. */
 const DIRECTIONS: readonly Fact[] = [
-  { name: 'East', gloss: 'quarter of the sun', sources: [thomas(50), alexander(56)] },
-  { name: 'North', gloss: 'quarter of the dead', sources: [thomas(50), spence(327)] },
-  { name: 'West', gloss: 'quarter of the women', sources: [thomas(50), spence(168)] },
-  { name: 'South', gloss: 'place of thorns', sources: [thomas(50), thomas(51)] },
+  { name: 'East', gloss: 'place of dawn', sources: [thomas(50), spence(59)] },
+  { name: 'North', gloss: 'place of the dead', sources: [thomas(50), spence(59)] },
+  { name: 'West', gloss: 'place of women', sources: [thomas(50), spence(59)] },
+  { name: 'South', gloss: 'place of thorns', sources: [thomas(50), spence(59)] },
 ];
 
 const SIGNS: readonly SignEntry[] = [
