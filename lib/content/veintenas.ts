@@ -43,7 +43,7 @@ const VEINTENAS: readonly Fact[] = [
   {
     name: 'Quecholli',
     gloss: 'the month of the hunting god',
-    sources: [LISTED_AT, bancroftIII(349)],
+    sources: [LISTED_AT, bancroftIII(403)],
   },
   { name: 'Panquetzaliztli', gloss: 'banners are raised', sources: [LISTED_AT, bancroftII(511)] },
   {

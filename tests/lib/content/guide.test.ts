@@ -193,7 +193,7 @@ describe.each(NUMBERS)('the note on %i', (number) => {
 
 describe('the topics', () => {
   test.each([
-    ['day-signs', SIGNS.flatMap(({ nahuatl, gloss }) => [nahuatl, gloss])],
+    ['day-signs', SIGNS.flatMap(({ nahuatl, gloss }) => [gloss, nahuatl])],
     ['day-lords', NUMBERS.map((number) => dayNumber(number).lordOfDay.name)],
     ['night-lords', Array.from({ length: 9 }, (_, index) => nightLord(index).name)],
   ])('%s lists them all in the order that the app uses', (id, names) => {
