@@ -10,7 +10,14 @@ export interface BookPassage {
   text: string;
 }
 
-export interface GuidePassage {
+/** What a passage dwells on, where that should keep it from most questions. */
+export type Tone = 'plain' | 'costume' | 'sacrifice' | 'graphic';
+
+export interface BookEntry extends BookPassage {
+  tone: Tone;
+}
+
+export interface NoteEntry {
   id: string;
   title: string;
   text: string;
@@ -18,8 +25,12 @@ export interface GuidePassage {
 
 /** What `npm run corpus` writes as JSON and the app bundles. */
 export interface Corpus {
-  passages: BookPassage[];
-  notes: GuidePassage[];
-  /** MiniSearch's serialised index. */
+  passages: BookEntry[];
+  notes: NoteEntry[];
+  /** For each sign, the position in `passages` of the one for its page. */
+  signPassages: (number | null)[];
+  /** The terms that are names of gods, people and places. */
+  names: string[];
+  /** MiniSearch's serialised index. It numbers the passages from 0, and the notes after them. */
   index: string;
 }

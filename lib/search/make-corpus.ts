@@ -1,10 +1,75 @@
-import MiniSearch from 'minisearch';
+import { NUMBER_COUNT, SIGN_COUNT } from '../calendar/pair';
+import { guideNotes, noteText, numberNote, signNote, type GuideNote } from '../content/guide';
+import { calendarTags } from './calendar-tags';
+import { citationsOf } from './citations';
+import type { BookPassage, Corpus, NoteEntry } from './corpus';
+import { openDayNames } from './day-names';
+import { definitionTags, namesIn } from './definitions';
+import { GUIDE } from './passage';
+import { writeIndex } from './search-index';
+import { findSignPassages } from './sign-passages';
+import { subjectTag, type Subject } from './subject';
+import { toneOf } from './tone';
+import { openVocabulary } from './vocabulary';
 
-import type { BookPassage, Corpus } from './corpus';
+/** The id is the FNV-1a hash of the text, so that a reworded note never replaces a cited one. */
+function noteEntry(note: GuideNote): NoteEntry {
+  const text = noteText(note);
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return { id: `${GUIDE}-${note.id}-${(hash >>> 0).toString(16)}`, title: note.title, text };
+}
+
+function subjectsByNote(): Map<string, Subject> {
+  const subjects = new Map<string, Subject>();
+  for (let signIndex = 0; signIndex < SIGN_COUNT; signIndex++) {
+    subjects.set(signNote(signIndex).id, { kind: 'sign', signIndex });
+  }
+  for (let number = 1; number <= NUMBER_COUNT; number++) {
+    subjects.set(numberNote(number).id, { kind: 'number', number });
+  }
+  return subjects;
+}
 
 /** Adds the guide's notes and the index. With no passages, the corpus is the guide alone. */
 export function makeCorpus(passages: BookPassage[]): Corpus {
-  const index = new MiniSearch({ fields: ['heading', 'text'] });
-  index.addAll(passages.map(({ heading, text }, id) => ({ id, heading, text })));
-  return { passages, notes: [], index: JSON.stringify(index) };
+  const notes = guideNotes();
+  const names = namesIn(passages);
+  const dayNames = openDayNames();
+  const citations = citationsOf(notes, passages);
+  const subjects = subjectsByNote();
+
+  function noteTags({ id }: GuideNote, how: 'cited' | 'note'): string[] {
+    const subject = subjects.get(id);
+    return subject ? [subjectTag(subject, how)] : [];
+  }
+
+  const bookTexts = passages.map((passage, at) => {
+    const citing = citations.filter((citation) => citation.passage === passage);
+    // A topic's claims say in today's words what the passage says in those of 1900.
+    const retold = citing.filter(({ note }) => !subjects.has(note.id));
+    return {
+      heading: [passage.heading, ...new Set(retold.map(({ note }) => note.title))].join(' > '),
+      text: [passage.text, ...retold.map(({ claim }) => claim)].join('\n'),
+      tags: [
+        ...calendarTags(passage, dayNames),
+        ...definitionTags(passage, passages[at - 1]?.heading !== passage.heading, names),
+        ...citing.flatMap(({ note }) => noteTags(note, 'cited')),
+      ],
+    };
+  });
+  const noteTexts = notes.map((note) => ({
+    heading: note.title,
+    text: [...note.record.map(({ text }) => text), note.reading].join('\n'),
+    tags: noteTags(note, 'note'),
+  }));
+
+  const entries = passages.map((passage) => ({ ...passage, tone: toneOf(passage) }));
+  return {
+    passages: entries,
+    notes: notes.map(noteEntry),
+    signPassages: findSignPassages(entries),
+    names: [...names],
+    index: writeIndex([...bookTexts, ...noteTexts], new Set([...openVocabulary().values()].flat())),
+  };
 }

@@ -1,0 +1,74 @@
+/** Tags a book passage with the signs, numbers, days and trecenas that it speaks of. */
+import { NUMBER_COUNT } from '../calendar/pair';
+import { daySign } from '../content/signs';
+import type { BookPassage } from './corpus';
+import type { DayNames, SignMention } from './day-names';
+import { patronTerms, subjectTag, trecenaSubject, type Facet, type Subject } from './subject';
+import { plainText, sentencesOf, termOf, termsOf, wordsOf } from './terms';
+
+const SAYS_MEANING =
+  /\b(signif(y|ie)|symbol|denot|meaning|meant?\b|emblem|indicat|to show|surrogate|represent)/;
+const SAYS_LUCK = /(lucky|fortunate|favou?rable|auspicious|propitious|\bomen|augury|\bborn\b)/;
+const SAYS_RULE = /\b(rule[rsd]?|presid\w+|patron\w*|lord|regent)\b/;
+const NAMES_NUMBER = /\b(?:number|numeral|containing a) (\d+)\b|\b(\d+) (?:was|is) a number\b/g;
+/** The commentaries on the codices speak so of a god's trecena, and never name it. */
+const THESE_THIRTEEN = /\b(these|those) 13 (days|signs)\b/;
+const TABLE_ROW_WORDS = 7;
+
+function subjectsOf({ number, signIndex }: SignMention): Subject[] {
+  if (number === null) return [{ kind: 'sign', signIndex }];
+  const day: Subject = { kind: 'day', number, signIndex };
+  return number === 1 ? [day, trecenaSubject({ number, signIndex })] : [day];
+}
+
+function numbersIn(plain: string): Subject[] {
+  return Array.from(plain.matchAll(NAMES_NUMBER), (match) => Number(match[1] ?? match[2]))
+    .filter((number) => number >= 1 && number <= NUMBER_COUNT)
+    .map((number) => ({ kind: 'number', number }));
+}
+
+function trecenasOfGod(headingTerms: string[]): Subject[] {
+  return Array.from({ length: 20 }, (_, signIndex) =>
+    trecenaSubject({ number: 1, signIndex }),
+  ).filter((trecena) => patronTerms(trecena).some((term) => headingTerms.includes(term)));
+}
+
+function facetsOf(subject: Subject, sentence: string, passage: BookPassage): Facet[] {
+  const plain = plainText(sentence);
+  const facets: Facet[] = [];
+  if (SAYS_MEANING.test(plain)) facets.push('meaning');
+  if (SAYS_LUCK.test(plain)) facets.push('luck');
+
+  const inSight = termsOf(`${passage.heading} ${sentence}`);
+  const assigns = SAYS_RULE.test(plain) || wordsOf(sentence).length <= TABLE_ROW_WORDS;
+  if (assigns && patronTerms(subject).some((term) => inSight.includes(term))) facets.push('patron');
+
+  if (subject.kind === 'sign') {
+    const direction = daySign(subject.signIndex).direction.name.toLowerCase();
+    if (wordsOf(passage.text).includes(direction)) facets.push('direction');
+  }
+  return facets;
+}
+
+export function calendarTags(passage: BookPassage, dayNames: DayNames): string[] {
+  const mentionsIn = (text: string) => dayNames.signsIn(wordsOf(text).map(termOf));
+  const inNahuatl = mentionsIn(passage.text).filter(({ isNahuatl }) => isNahuatl);
+
+  return sentencesOf(passage.text).flatMap((sentence) => {
+    // A row's ordinal is not a day's number.
+    const words = wordsOf(sentence.replace(/^\W*\d+/, ''));
+    const plain = words.join(' ');
+    const isSign = ({ signIndex, number, at }: SignMention) =>
+      inNahuatl.some((named) => named.signIndex === signIndex) ||
+      /^(sign|day)$/.test(words[number === null ? at - 1 : at - 2] ?? '');
+    const subjects = [
+      ...mentionsIn(plain).filter(isSign).flatMap(subjectsOf),
+      ...numbersIn(plain),
+      ...(THESE_THIRTEEN.test(plain) ? trecenasOfGod(termsOf(passage.heading)) : []),
+    ];
+    return subjects.flatMap((subject) => [
+      subjectTag(subject, 'named'),
+      ...facetsOf(subject, sentence, passage).map((facet) => subjectTag(subject, facet)),
+    ]);
+  });
+}
