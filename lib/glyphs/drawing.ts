@@ -2,19 +2,19 @@
 export const GLYPH_GRID = 100;
 
 /** In grid units, so the line grows with the glyph. Its joins and ends are round. */
-export const GLYPH_STROKE = 2.2;
+export const GLYPH_STROKE = 1.9;
 
 export const OUTLINE = '#221A14';
 
 /** The same in both themes, as paint would be. */
 export const PIGMENTS = {
-  red: '#C9402D',
-  turquoise: '#35A7A0',
-  ochre: '#E5A82E',
-  green: '#6C9F48',
+  red: '#C43D2B',
+  turquoise: '#36A39D',
+  ochre: '#E2A632',
+  green: '#739A4C',
   bone: '#FBF1DA',
   clay: '#BC7A43',
-  ash: '#B4AA9E',
+  ash: '#B5A998',
   /** For pupils and spots only: at a glyph's edge it would vanish on a dark ground. */
   soot: OUTLINE,
 };
@@ -39,16 +39,18 @@ export function circle(x: number, y: number, radius: number): string {
   return `M${x} ${y}m${-radius} 0${halfTurn} ${2 * radius} 0${halfTurn} ${-2 * radius} 0Z`;
 }
 
-function halfDisc(x: number, y: number, radius: number, half: 'upper' | 'lower'): string {
-  const sweep = half === 'upper' ? 1 : 0;
-  return `M${x} ${y}m${-radius} 0a${radius} ${radius} 0 0 ${sweep} ${2 * radius} 0Z`;
+/** A slice of a circle on a level chord. It hangs below, or stands above if `depth` is negative. */
+function segment(x: number, y: number, halfWidth: number, depth: number): string {
+  const radius = ((halfWidth ** 2 + depth ** 2) / Math.abs(2 * depth)).toFixed(2);
+  const sweep = depth < 0 ? 1 : 0;
+  return `M${x} ${y}m${-halfWidth} 0a${radius} ${radius} 0 0 ${sweep} ${2 * halfWidth} 0Z`;
 }
 
 /** The half-closed eye of the codices, which is also their sign for a star. */
-export function liddedEye(x: number, y: number, radius: number, lid: Pigment): Drawing {
+export function liddedEye(x: number, y: number, halfWidth: number, lid: Pigment): Drawing {
   return [
-    { d: halfDisc(x, y, radius, 'lower'), pigment: 'bone' },
-    { d: halfDisc(x, y, radius / 3, 'lower'), pigment: 'soot' },
-    { d: halfDisc(x, y, radius, 'upper'), pigment: lid },
+    { pigment: 'bone', d: segment(x, y, halfWidth, 0.72 * halfWidth) },
+    { pigment: 'soot', d: circle(x, y + 0.08 * halfWidth, 0.26 * halfWidth) },
+    { pigment: lid, d: segment(x, y, halfWidth, -0.48 * halfWidth) },
   ];
 }

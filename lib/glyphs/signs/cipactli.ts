@@ -1,4 +1,4 @@
-import { circle, type Drawing, liddedEye } from '../drawing';
+import { type Drawing, liddedEye } from '../drawing';
 
 /** Crocodile: a spined head with a curled snout and no lower jaw. */
 export const CIPACTLI: Drawing = [
@@ -30,9 +30,9 @@ export const CIPACTLI: Drawing = [
     d: 'M39.5 42.2C36.7 28.9 45.2 21.4 56.6 21.4C67.9 21.4 75.5 28.9 73.6 41.3C72.7 46.9 66 48.8 56.6 48.8C47.1 48.8 40.5 47.9 39.5 42.2Z',
   },
   // Eye
-  ...liddedEye(56.6, 35.6, 9, 'red'),
+  ...liddedEye(56.6, 34.6, 11.8, 'red'),
   // Scales
-  { pigment: 'soot', d: circle(28.1, 48.8, 0.8) },
-  { pigment: 'soot', d: circle(34.8, 50.7, 0.8) },
-  { pigment: 'soot', d: circle(80.3, 46.9, 0.8) },
+  {
+    d: 'M27.8 45.5C30.9 46.3 29.7 51.1 26.6 50.3M34 47.8C37.2 48.1 36.8 53 33.6 52.7M80.2 40.6C82.3 43.1 78.5 46.3 76.5 43.8M86.3 48.7C87.6 51.7 83.2 53.7 81.8 50.8',
+  },
 ];
