@@ -1,6 +1,6 @@
 import { clearTimeout, setTimeout } from 'node:timers';
 
-export type Download = { kind: 'done'; bytes: Uint8Array } | { kind: 'failed'; reason: string };
+type Download = { kind: 'done'; bytes: Uint8Array } | { kind: 'failed'; reason: string };
 
 /** Gives up on silence and not on total time, so a slow connection still finishes. */
 export async function download(url: string, patienceMs: number): Promise<Download> {

@@ -15,8 +15,7 @@ export interface Shelf {
   downloads: boolean;
 }
 
-export type LoadedBooks =
-  { kind: 'loaded'; files: BookFile[] } | { kind: 'unavailable'; reason: string };
+type LoadedBooks = { kind: 'loaded'; files: BookFile[] } | { kind: 'unavailable'; reason: string };
 
 export function shelfOf(root: string, booksDir: string | undefined): Shelf {
   return booksDir

@@ -39,7 +39,7 @@ export const OMISSIONS: Record<BookId, Omission[]> = {
     { page: 305, hash: '8eabaaad6d', reason: LEAP_DAYS },
     { page: 307, hash: '93b738effe', reason: RANKS_PEOPLES },
     { page: 317, hash: 'd17756751d', through: '5c1120db11', reason: BELITTLES },
-    { page: 319, hash: 'a552c964f4', through: '64547f63f6', reason: BELITTLES },
+    { page: 319, hash: 'a552c964f4', through: '58d05bd64b', reason: BELITTLES },
     { page: 335, hash: '32f938227d', reason: SCORN },
     { page: 361, hash: '54a35b0e68', reason: 'A grid of all 260 days, with a misprint' },
     { page: 365, hash: 'c30f3e0b67', reason: 'A dial that repeats two tables' },
@@ -96,6 +96,7 @@ export const OMISSIONS: Record<BookId, Omission[]> = {
     { page: 513, hash: 'bf89a63169', through: 'eed78eca28', reason: LEAP_DAYS },
     { page: 515, hash: 'aec8528323', reason: 'Error: calls the 260-day count lunar' },
     { page: 515, hash: '493779182b', through: '43b1be49bb', reason: LEAP_DAYS },
+    { page: 516, hash: '8d6d39427a', reason: 'Error: no night lords in the first 260 days' },
     { page: 516, hash: '81597cdc91', reason: 'A grid of dates, too long for a card' },
   ],
   'bancroft-1883-v3': [

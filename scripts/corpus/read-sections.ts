@@ -2,12 +2,16 @@ import type { Block } from './read-blocks';
 
 type Heading = Extract<Block, { kind: 'heading' }>;
 
-/** The blocks between one heading and the next. */
-export interface Section {
-  /** The chapter or god. No passage crosses from one to another. */
+export interface Place {
+  /** Counts the chapters and gods, since neighbours can share a title. No passage spans two. */
+  chapter: number;
   title: string;
-  /** A part of it, such as a god's myths, or '' before the first part. */
+  /** A part of the chapter, such as a god's myths, or '' before the first part. */
   subtitle: string;
+}
+
+/** The blocks between one heading and the next. */
+export interface Section extends Place {
   blocks: Exclude<Block, Heading>[];
 }
 
@@ -23,7 +27,7 @@ export function bareHeading(text: string): string {
 }
 
 export function readSections(blocks: Block[]): Section[] {
-  let section: Section = { title: '', subtitle: '', blocks: [] };
+  let section: Section = { chapter: 0, title: '', subtitle: '', blocks: [] };
   const sections = [section];
   for (const block of blocks) {
     if (block.kind !== 'heading') {
@@ -33,8 +37,13 @@ export function readSections(blocks: Block[]): Section[] {
     if (SAYS_NOTHING.test(block.text)) continue;
     section =
       block.level === SUBTITLE_LEVEL
-        ? { title: section.title, subtitle: block.text, blocks: [] }
-        : { title: bareHeading(block.text), subtitle: '', blocks: [] };
+        ? { ...section, subtitle: block.text, blocks: [] }
+        : {
+            chapter: section.chapter + 1,
+            title: bareHeading(block.text),
+            subtitle: '',
+            blocks: [],
+          };
     sections.push(section);
   }
   return sections;

@@ -1,15 +1,13 @@
 import { type Gap, textOf, type Word } from './printed-words';
 import type { Block } from './read-blocks';
-import { bareHeading, type Section } from './read-sections';
+import { bareHeading, type Place, type Section } from './read-sections';
 import { announces, endsWithStop, splitSentences } from './sentence-ends';
 
 /** What a passage never divides. A table is part of the sentence that introduces it. */
-export interface Sentence {
+export interface Sentence extends Place {
   gap: Gap;
   text: string;
   pages: number[];
-  title: string;
-  subtitle: string;
   /** The side note or our own topic over it, or ''. */
   topic: string;
 }
@@ -26,14 +24,14 @@ export function pagesOf(sentences: Sentence[]): number[] {
   return [...new Set(sentences.flatMap(({ pages }) => pages))];
 }
 
-export function readSentences({ title, subtitle, blocks }: Section): Sentence[] {
+export function readSentences({ blocks, ...place }: Section): Sentence[] {
   const sentences: Sentence[] = [];
   let sideNote = { page: 0, text: '' };
   let previousKind: Block['kind'] | undefined;
 
   function sentenceOf(words: Word[], topic: string): Sentence {
     const pages = [...new Set(words.map(({ page }) => page))];
-    return { gap: words[0]?.gap ?? ' ', text: textOf(words), pages, title, subtitle, topic };
+    return { ...place, gap: words[0]?.gap ?? ' ', text: textOf(words), pages, topic };
   }
 
   function addTable(rows: Word[]) {

@@ -31,6 +31,7 @@ function firstColumnsOfGroups(rows: Cell[][]): number[] {
   return [0, ...gutters.map(({ column }) => column + 1)];
 }
 
+/** A cell that only rules the columns, or stands for a value that is not known. */
 const FILLER = /^[—=?]?$/;
 const ROW_NUMBER = /^(\d+\.?|No\.)$/;
 

@@ -48,7 +48,7 @@ export function selectRuns(sentences: Sentence[], source: Source): Sentence[][] 
       continue;
     }
 
-    if (previous?.title !== sentence.title || splitTopic !== topicBefore) runs.push([]);
+    if (previous?.chapter !== sentence.chapter || splitTopic !== topicBefore) runs.push([]);
     runs.at(-1)?.push({
       ...sentence,
       title: range.topic ?? sentence.title,

@@ -13,12 +13,13 @@ const INPUTS = [
   'scripts/corpus',
   'lib/search',
   'lib/content',
+  'lib/calendar',
   'assets/guide',
   'package-lock.json',
 ];
 
 const CONTENTS = ['books and guide', 'guide only'] as const;
-export type Contents = (typeof CONTENTS)[number];
+type Contents = (typeof CONTENTS)[number];
 
 function checksums(root: string, name: string): string[] {
   const path = join(root, name);
