@@ -1,9 +1,12 @@
 /** Works out which sign, number or trecena a question is about, whether named or pointed at. */
 import type { Pair } from '../calendar/pair';
-import type { Word } from './concepts';
+
 import type { DayNames, SignMention } from './day-names';
+import { isFacetWord } from './facets';
 import type { Inquiry } from './inquiry';
+import { STOP_WORDS } from './stop-words';
 import { trecenaSubject, type Subject } from './subject';
+import { plainOf, type Word } from './terms';
 
 const TODAY =
   /\b(todays?|tonights?|hoy|(this|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|are we in|we (re|are) in|were in now|right now|what day is it)\b/;
@@ -12,13 +15,19 @@ const BIRTH =
   /\b(my (\w+ ){0,2}(signs?|daysign|numbers?|day|birth\w*|bday|trecena|week|patron|god|goddess|deity|pair|direction|horoscope|personality|chart|symbol)|my animal|i was born|was i born|about me|(sign|animal|number) am i|(rules|protects|over) me|mine|mi (signo|numero|dia|trecena|dios)|naci)\b/;
 const TRECENA = /\b(trecenas?|weeks?|13 days?|period|semana)\b/;
 const NUMBER = /\b(numbers?|numeral|numero|tone)\b/;
-/** With these about, "deer" or "water" is the sign and not the thing. */
+/** These have cycles of their own, which a pair does not tell. */
+const OTHER_CYCLES = /\b(night (lords?|gods?)|of the night|years?|months?|veintenas?)\b/;
+/** Next to these, "deer" or "water" is the sign and not the thing. */
+const BEFORE_A_SIGN =
+  /\b((sign|signo|day|dia|trecena|under)( is)?( of| de| del)?( the| la| an?)?|(i m|i am|im) an?)$/;
+const AFTER_A_SIGN = /^(signs?|days?|trecena|week|people|person)$/;
 const SIGN_TALK =
-  /\b(signs?|signo|daysign|days?|dia|trecenas?|week|born|i (m|am) an?|im an?|patron|rul(es?|er)|means?|meaning|significa|direction|(un)?lucky)\b/;
-const NUMBER_TALK = /\b(numbers?|numero|lucky|unlucky|means?|meaning|special|sacred|important)\b/;
+  /\b(signs?|patron|rul(es?|er)|means?|meaning|significa|symboli[sz]e|represents?|direction|(un)?lucky)\b/;
 /** The words that do the pointing. They say nothing more once the subject is known. */
 const POINTER =
   /^(todays?|tonights?|hoy|current|present|right|morning|days?|dia|date|daysign|signs?|signo|birth\w*|bday|born|naci|trecenas?|weeks?|semana|period|13|numbers?|numeral|numero|tone|horoscope|chart)$/;
+
+const MAX_SIGNS = 2;
 
 export interface CalendarQuestion {
   /** The first is what is asked about, and any others bear on it. */
@@ -45,16 +54,35 @@ function namedSubjects({ number, signIndex }: SignMention, plain: string): Subje
   ];
 }
 
+function saysNothingElse({ typed }: Word): boolean {
+  return STOP_WORDS.has(typed) || POINTER.test(typed) || isFacetWord(typed);
+}
+
+function isSign({ isNahuatl, number, at }: SignMention, words: Word[]): boolean {
+  return (
+    isNahuatl ||
+    number !== null ||
+    BEFORE_A_SIGN.test(plainOf(words.slice(0, at))) ||
+    AFTER_A_SIGN.test(words[at + 1]?.typed ?? '') ||
+    (SIGN_TALK.test(plainOf(words)) &&
+      words.every((word, other) => other === at || saysNothingElse(word)))
+  );
+}
+
 /** A number counts where it stands alone, as in "is 7 lucky", and not in "the 9 night lords". */
-function namedNumber(words: Word[], plain: string, dayNames: DayNames): number | null {
-  if (!NUMBER_TALK.test(plain)) return null;
-  const alone = words.find(({ term }, at) => {
-    const next = words[at + 1]?.typed;
-    const standsAlone = next === undefined || NUMBER_TALK.test(next) || /^(an?|so|is)$/.test(next);
-    const follows = NUMBER.test(words[at - 1]?.typed ?? '');
-    return dayNames.numberOf(term) !== null && (follows || (standsAlone && term !== 'on'));
-  });
-  return dayNames.numberOf(alone?.term);
+function namedNumber(words: Word[], dayNames: DayNames): CalendarQuestion | null {
+  const plain = plainOf(words);
+  const numerals = words.filter(({ typed }) => dayNames.numberOf(typed) !== null);
+  const rest = words.filter((word) => !numerals.includes(word));
+  const number = dayNames.numberOf(numerals.at(-1)?.typed);
+  const countsThings = /\b(\d+ (\w+ )?(days|signs|gods|directions|numbers)|(?<!number )one)\b/.test(
+    plain,
+  );
+  if (number === null || countsThings || !rest.every(saysNothingElse)) return null;
+  return {
+    subjects: [{ kind: 'number', number }],
+    rest: rest.filter(({ typed }) => !POINTER.test(typed)),
+  };
 }
 
 export function readCalendarQuestion(
@@ -62,19 +90,20 @@ export function readCalendarQuestion(
   { today, birth }: Inquiry,
   dayNames: DayNames,
 ): CalendarQuestion {
-  const plain = words.map(({ typed }) => typed).join(' ');
+  const plain = plainOf(words);
+  const unrelated = { subjects: [], rest: words.filter(({ typed }) => !TODAY.test(typed)) };
+  if (OTHER_CYCLES.test(plain)) return unrelated;
+
   const mentions = dayNames
-    .signsIn(words.map(({ term }) => term))
-    .filter(({ isNahuatl, number }) => isNahuatl || number !== null || SIGN_TALK.test(plain));
+    .signsIn(words)
+    .filter((mention) => isSign(mention, words))
+    .slice(0, MAX_SIGNS);
   const subjects = [
-    ...mentions.slice(0, 2).flatMap((mention) => namedSubjects(mention, plain)),
+    ...mentions.flatMap((mention) => namedSubjects(mention, plain)),
     ...(birth && BIRTH.test(plain) && mentions.length === 0 ? partsOf(birth, plain) : []),
     ...(TODAY.test(plain) && !NOWADAYS.test(plain) ? partsOf(today, plain) : []),
   ];
-  if (subjects.length === 0) {
-    const number = namedNumber(words, plain, dayNames);
-    return { subjects: number === null ? [] : [{ kind: 'number', number }], rest: words };
-  }
+  if (subjects.length === 0) return namedNumber(words, dayNames) ?? unrelated;
 
   const naming = mentions.flatMap(({ at, number }) => (number === null ? [at] : [at - 1, at]));
   const rest = words.filter(({ typed }, at) => !POINTER.test(typed) && !naming.includes(at));

@@ -1,14 +1,16 @@
 /** Tags a book passage with the signs, numbers, days and trecenas that it speaks of. */
-import { NUMBER_COUNT } from '../calendar/pair';
+import { NUMBER_COUNT, SIGN_COUNT } from '../calendar/pair';
 import { daySign } from '../content/signs';
 import type { BookPassage } from './corpus';
 import type { DayNames, SignMention } from './day-names';
-import { patronTerms, subjectTag, trecenaSubject, type Facet, type Subject } from './subject';
+import type { Facet } from './facets';
+import { patronTerms, subjectTag, trecenaSubject, type Subject } from './subject';
 import { plainText, sentencesOf, termOf, termsOf, wordsOf } from './terms';
 
 const SAYS_MEANING =
-  /\b(signif(y|ie)|symbol|denot|meaning|meant?\b|emblem|indicat|to show|surrogate|represent)/;
-const SAYS_LUCK = /(lucky|fortunate|favou?rable|auspicious|propitious|\bomen|augury|\bborn\b)/;
+  /\b(signif(y|ie)|symbol|denot|meaning|meant?\b|emblem|indicat|to show|surrogate|represent|in th(is|at) sign)/;
+const SAYS_LUCK =
+  /(lucky|fortunate|favou?r(able|ed|ite)|liked|preferred|auspicious|propitious|\bomen|augury|\bborn\b)/;
 const SAYS_RULE = /\b(rule[rsd]?|presid\w+|patron\w*|lord|regent)\b/;
 const NAMES_NUMBER = /\b(?:number|numeral|containing a) (\d+)\b|\b(\d+) (?:was|is) a number\b/g;
 /** The commentaries on the codices speak so of a god's trecena, and never name it. */
@@ -21,14 +23,26 @@ function subjectsOf({ number, signIndex }: SignMention): Subject[] {
   return number === 1 ? [day, trecenaSubject({ number, signIndex })] : [day];
 }
 
+function isDayNumber(number: number): boolean {
+  return number >= 1 && number <= NUMBER_COUNT;
+}
+
 function numbersIn(plain: string): Subject[] {
   return Array.from(plain.matchAll(NAMES_NUMBER), (match) => Number(match[1] ?? match[2]))
-    .filter((number) => number >= 1 && number <= NUMBER_COUNT)
+    .filter(isDayNumber)
     .map((number) => ({ kind: 'number', number }));
 }
 
+/** A row of the table of the Lords of the Day, such as "8 Tlaloc". */
+function numberListedIn(row: string): Subject[] {
+  const [first, name = '', ...more] = termsOf(row);
+  const subject: Subject = { kind: 'number', number: Number(first) };
+  const isRow = isDayNumber(subject.number) && more.length === 0;
+  return isRow && patronTerms(subject).includes(name) ? [subject] : [];
+}
+
 function trecenasOfGod(headingTerms: string[]): Subject[] {
-  return Array.from({ length: 20 }, (_, signIndex) =>
+  return Array.from({ length: SIGN_COUNT }, (_, signIndex) =>
     trecenaSubject({ number: 1, signIndex }),
   ).filter((trecena) => patronTerms(trecena).some((term) => headingTerms.includes(term)));
 }
@@ -36,7 +50,11 @@ function trecenasOfGod(headingTerms: string[]): Subject[] {
 function facetsOf(subject: Subject, sentence: string, passage: BookPassage): Facet[] {
   const plain = plainText(sentence);
   const facets: Facet[] = [];
-  if (SAYS_MEANING.test(plain)) facets.push('meaning');
+  // Four signs also name years, and most passages that have them speak of that.
+  const isOfYears =
+    /\byears?\b/.test(plain) ||
+    ['acatl', 'tecpatl'].every((sign) => wordsOf(passage.text).includes(sign));
+  if (SAYS_MEANING.test(plain) && !isOfYears) facets.push('meaning');
   if (SAYS_LUCK.test(plain)) facets.push('luck');
 
   const inSight = termsOf(`${passage.heading} ${sentence}`);
@@ -51,10 +69,11 @@ function facetsOf(subject: Subject, sentence: string, passage: BookPassage): Fac
 }
 
 export function calendarTags(passage: BookPassage, dayNames: DayNames): string[] {
-  const mentionsIn = (text: string) => dayNames.signsIn(wordsOf(text).map(termOf));
+  const mentionsIn = (text: string) =>
+    dayNames.signsIn(wordsOf(text).map((typed) => ({ typed, term: termOf(typed) })));
   const inNahuatl = mentionsIn(passage.text).filter(({ isNahuatl }) => isNahuatl);
 
-  return sentencesOf(passage.text).flatMap((sentence) => {
+  const tags = sentencesOf(passage.text).flatMap((sentence) => {
     // A row's ordinal is not a day's number.
     const words = wordsOf(sentence.replace(/^\W*\d+/, ''));
     const plain = words.join(' ');
@@ -64,6 +83,7 @@ export function calendarTags(passage: BookPassage, dayNames: DayNames): string[]
     const subjects = [
       ...mentionsIn(plain).filter(isSign).flatMap(subjectsOf),
       ...numbersIn(plain),
+      ...numberListedIn(sentence),
       ...(THESE_THIRTEEN.test(plain) ? trecenasOfGod(termsOf(passage.heading)) : []),
     ];
     return subjects.flatMap((subject) => [
@@ -71,4 +91,17 @@ export function calendarTags(passage: BookPassage, dayNames: DayNames): string[]
       ...facetsOf(subject, sentence, passage).map((facet) => subjectTag(subject, facet)),
     ]);
   });
+  return [...new Set(tags)];
+}
+
+/** Tags the passage that a claim rests on. A sign's note speaks of the sign and of its trecena. */
+export function claimTags(claim: string, subjects: Subject[]): string[] {
+  const plain = plainText(claim);
+  const isOfTrecena = /\b(trecena|13 days)\b/.test(plain);
+  return subjects
+    .filter(({ kind }) => kind === 'number' || isOfTrecena === (kind === 'trecena'))
+    .flatMap((subject) => [
+      subjectTag(subject, 'cited'),
+      ...(SAYS_LUCK.test(plain) ? [subjectTag(subject, 'luck')] : []),
+    ]);
 }

@@ -39,7 +39,7 @@ export function choose(query: Query, corpus: Corpus, index: SearchIndex) {
   const scoredNotes: Scored<NoteEntry>[] = [];
   scoreTexts(query.concepts, index).forEach((score, id) => {
     const entry = corpus.passages[id];
-    if (entry) scoredPassages.push({ entry, score: score * query.tones[entry.tone] });
+    if (entry) scoredPassages.push({ entry, score: score * query.suits(entry) });
     else scoredNotes.push({ entry: noteAt(id), score });
   });
   const passages = best(varied(best(scoredPassages, SHORTLIST)), MAX_PASSAGES);

@@ -10,8 +10,8 @@ export interface BookPassage {
   text: string;
 }
 
-/** What a passage dwells on, where that should keep it from most questions. */
-export type Tone = 'plain' | 'costume' | 'sacrifice' | 'graphic';
+/** Whether a passage mentions human sacrifice, or describes it. */
+export type Tone = 'gentle' | 'sacrifice' | 'graphic';
 
 export interface BookEntry extends BookPassage {
   tone: Tone;

@@ -1,6 +1,6 @@
 /** Finds signs and their numbers in a text, in Nahuatl, English or Spanish. */
 import { SIGN_NAMES } from '../content/sign-names';
-import { termOf, wordsOf } from './terms';
+import { respelt, termOf, wordsOf, type Word } from './terms';
 
 /** In the order of the signs: what the books, Spanish and everyday English also call them. */
 const OTHER_GLOSSES = [
@@ -54,31 +54,40 @@ export interface SignMention {
 }
 
 export interface DayNames {
-  signsIn(terms: string[]): SignMention[];
-  numberOf(term: string | undefined): number | null;
+  signsIn(words: Word[]): SignMention[];
+  numberOf(word: string | undefined): number | null;
 }
 
-function byPosition(lists: readonly string[]): Map<string, number> {
-  return new Map(lists.flatMap((list, at) => wordsOf(list).map((word) => [termOf(word), at])));
+function byPosition(lists: string[], keyOf: (word: string) => string): Map<string, number> {
+  return new Map(lists.flatMap((list, at) => wordsOf(list).map((word) => [keyOf(word), at])));
 }
 
 export function openDayNames(): DayNames {
-  const nahuatl = byPosition(SIGN_NAMES.map((name) => name.nahuatl));
-  const glosses = byPosition(SIGN_NAMES.map((name, at) => `${name.gloss} ${OTHER_GLOSSES[at]}`));
-  const numerals = byPosition(NUMERALS);
+  const nahuatl = byPosition(
+    SIGN_NAMES.map((name) => name.nahuatl),
+    termOf,
+  );
+  const glosses = byPosition(
+    SIGN_NAMES.map((name, at) => `${name.gloss} ${OTHER_GLOSSES[at]}`),
+    termOf,
+  );
+  // Stemming would make "on" of "one", and "do" of "dos".
+  const numerals = byPosition(NUMERALS, respelt);
 
-  function numberOf(term = '') {
-    const at = numerals.get(term);
+  function numberOf(word = '') {
+    const at = numerals.get(respelt(word));
     return at === undefined ? null : at + 1;
   }
 
   return {
     numberOf,
-    signsIn: (terms) =>
-      terms.flatMap((term, at) => {
+    signsIn: (words) =>
+      words.flatMap(({ typed, term }, at) => {
         const signIndex = nahuatl.get(term) ?? glosses.get(term);
         if (signIndex === undefined) return [];
-        return [{ signIndex, number: numberOf(terms[at - 1]), isNahuatl: nahuatl.has(term), at }];
+        // "The four winds" are not the day 4 Wind.
+        const number = /[^s]s$/.test(typed) ? null : numberOf(words[at - 1]?.typed);
+        return [{ signIndex, number, isNahuatl: nahuatl.has(term), at }];
       }),
   };
 }

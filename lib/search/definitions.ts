@@ -3,6 +3,7 @@ import type { BookPassage } from './corpus';
 import { sentencesOf, termOf, termsOf, wordsOf } from './terms';
 
 const SOUNDS_NAHUATL = /tl\b|tl[aeio]|tz|x[aio]|hu[aei]|[aeiou]{3}|(ll?[aio]n?|c[aio]n?|nal)$/;
+const SURELY_NAHUATL = /tli?$|^tl|tz|lli$|^x[aio]./;
 const FOLLOWS_A_NAME =
   /^((\w+ ){0,5}(god|goddess|deity|divinity|patron|patroness)\b|(was|is|were|are) (the|an?|those|regarded)\b|(which )?(means|signifies)\b)/;
 const PRECEDES_A_NAME = /\b(called|named|known as|(god|goddess) of( the)? \w+)$/;
@@ -13,7 +14,7 @@ export function definitionTag(term: string): string {
   return `defines:${term}`;
 }
 
-/** The Nahuatl-sounding words that the books nearly always capitalise. */
+/** The books' Nahuatl words. One that is nearly always capitalised need only sound like one. */
 export function namesIn(passages: BookPassage[]): Set<string> {
   const balance = new Map<string, number>();
   for (const { text } of passages) {
@@ -22,7 +23,9 @@ export function namesIn(passages: BookPassage[]): Set<string> {
       balance.set(lower, (balance.get(lower) ?? 0) + (word === lower ? -3 : 1));
     }
   }
-  const names = [...balance].filter(([word, count]) => count > 0 && SOUNDS_NAHUATL.test(word));
+  const names = [...balance].filter(([word, count]) =>
+    (count > 0 ? SOUNDS_NAHUATL : SURELY_NAHUATL).test(word),
+  );
   return new Set(names.flatMap(([word]) => termsOf(word)));
 }
 

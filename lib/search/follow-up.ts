@@ -1,6 +1,6 @@
 /** How far a question leans on the one before it. */
 
-const SOMEONE = /\b(he|him|his|she|her|hers)\b/;
+export const SOMEONE = /\b(he|him|his|she|her|hers)\b/;
 const SOMETHING = /\b(it|its|them|their|there|that|those|these|this|ones?)\b/;
 /** Here the same words stand for nothing. */
 const EMPTY_PRONOUNS =

@@ -1,14 +1,15 @@
 import { NUMBER_COUNT, SIGN_COUNT } from '../calendar/pair';
 import { guideNotes, noteText, numberNote, signNote, type GuideNote } from '../content/guide';
-import { calendarTags } from './calendar-tags';
+import { calendarTags, claimTags } from './calendar-tags';
 import { citationsOf } from './citations';
 import type { BookPassage, Corpus, NoteEntry } from './corpus';
 import { openDayNames } from './day-names';
-import { definitionTags, namesIn } from './definitions';
+import { definitionTag, definitionTags, namesIn } from './definitions';
 import { GUIDE } from './passage';
-import { writeIndex } from './search-index';
+import { buildIndex } from './search-index';
 import { findSignPassages } from './sign-passages';
-import { subjectTag, type Subject } from './subject';
+import { subjectTag, trecenaSubject, type Subject } from './subject';
+import { termsOf } from './terms';
 import { toneOf } from './tone';
 import { openVocabulary } from './vocabulary';
 
@@ -20,13 +21,14 @@ function noteEntry(note: GuideNote): NoteEntry {
   return { id: `${GUIDE}-${note.id}-${(hash >>> 0).toString(16)}`, title: note.title, text };
 }
 
-function subjectsByNote(): Map<string, Subject> {
-  const subjects = new Map<string, Subject>();
+function subjectsByNote(): Map<string, Subject[]> {
+  const subjects = new Map<string, Subject[]>();
   for (let signIndex = 0; signIndex < SIGN_COUNT; signIndex++) {
-    subjects.set(signNote(signIndex).id, { kind: 'sign', signIndex });
+    const trecena = trecenaSubject({ number: 1, signIndex });
+    subjects.set(signNote(signIndex).id, [{ kind: 'sign', signIndex }, trecena]);
   }
   for (let number = 1; number <= NUMBER_COUNT; number++) {
-    subjects.set(numberNote(number).id, { kind: 'number', number });
+    subjects.set(numberNote(number).id, [{ kind: 'number', number }]);
   }
   return subjects;
 }
@@ -38,38 +40,37 @@ export function makeCorpus(passages: BookPassage[]): Corpus {
   const dayNames = openDayNames();
   const citations = citationsOf(notes, passages);
   const subjects = subjectsByNote();
-
-  function noteTags({ id }: GuideNote, how: 'cited' | 'note'): string[] {
-    const subject = subjects.get(id);
-    return subject ? [subjectTag(subject, how)] : [];
-  }
+  const subjectsOf = (note: GuideNote) => subjects.get(note.id) ?? [];
 
   const bookTexts = passages.map((passage, at) => {
     const citing = citations.filter((citation) => citation.passage === passage);
     // A topic's claims say in today's words what the passage says in those of 1900.
     const retold = citing.filter(({ note }) => !subjects.has(note.id));
+    const opening = retold.filter(({ note, claim }) => claim === note.record[0]?.text);
     return {
       heading: [passage.heading, ...new Set(retold.map(({ note }) => note.title))].join(' > '),
       text: [passage.text, ...retold.map(({ claim }) => claim)].join('\n'),
       tags: [
         ...calendarTags(passage, dayNames),
+        ...new Set(citing.flatMap(({ note, claim }) => claimTags(claim, subjectsOf(note)))),
+        ...opening.flatMap(({ note }) => termsOf(note.title).map(definitionTag)),
         ...definitionTags(passage, passages[at - 1]?.heading !== passage.heading, names),
-        ...citing.flatMap(({ note }) => noteTags(note, 'cited')),
       ],
     };
   });
   const noteTexts = notes.map((note) => ({
     heading: note.title,
     text: [...note.record.map(({ text }) => text), note.reading].join('\n'),
-    tags: noteTags(note, 'note'),
+    tags: subjectsOf(note).map((subject) => subjectTag(subject, 'note')),
   }));
 
+  const wanted = new Set([...openVocabulary().values()].flat());
   const entries = passages.map((passage) => ({ ...passage, tone: toneOf(passage) }));
   return {
     passages: entries,
     notes: notes.map(noteEntry),
     signPassages: findSignPassages(entries),
     names: [...names],
-    index: writeIndex([...bookTexts, ...noteTexts], new Set([...openVocabulary().values()].flat())),
+    index: JSON.stringify(buildIndex([...bookTexts, ...noteTexts], wanted)),
   };
 }

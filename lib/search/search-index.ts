@@ -14,8 +14,8 @@ export interface SearchIndex {
   has(term: string): boolean;
   /** The positions of the texts that have the term, each with its BM25 score. */
   find(term: string): { id: number; score: number }[];
-  /** The term of the index that a misspelt one most likely stands for. */
-  nearest(term: string): string | null;
+  /** The terms that are at most so many edits from this one, the commonest first. */
+  near(term: string, edits: number): string[];
 }
 
 const OPTIONS: Options = {
@@ -32,7 +32,7 @@ function pairsOf({ heading, text }: IndexedText): string[] {
 }
 
 /** Most pairs of words occur once. Leaving those out, unless they are `wanted`, halves the index. */
-export function writeIndex(texts: IndexedText[], wanted: Set<string>): string {
+export function buildIndex(texts: IndexedText[], wanted: Set<string>): MiniSearch {
   const paired = texts.map((text) => ({ ...text, pairs: pairsOf(text) }));
   const counts = new Map<string, number>();
   for (const pair of paired.flatMap(({ pairs }) => pairs)) {
@@ -50,7 +50,7 @@ export function writeIndex(texts: IndexedText[], wanted: Set<string>): string {
       ),
     })),
   );
-  return JSON.stringify(index);
+  return index;
 }
 
 export function openIndex(json: string): SearchIndex {
@@ -59,13 +59,14 @@ export function openIndex(json: string): SearchIndex {
     size: index.documentCount,
     has: (term) => index.search(term, { fields: ['text'] }).length > 0,
     find: (term) => index.search(term),
-    nearest(term) {
-      const mostEdits = Math.min(3, Math.floor(term.length / 4));
-      for (let fuzzy = 1; fuzzy <= mostEdits; fuzzy++) {
-        const [best] = index.autoSuggest(term, { fuzzy, prefix: false });
-        if (best) return best.terms[0] ?? null;
+    near(term, fuzzy) {
+      const counts = new Map<string, number>();
+      for (const found of index
+        .search(term, { fields: ['text'], fuzzy })
+        .flatMap((hit) => hit.terms)) {
+        counts.set(found, (counts.get(found) ?? 0) + 1);
       }
-      return null;
+      return [...counts].sort(([, a], [, b]) => b - a).map(([found]) => found);
     },
   };
 }

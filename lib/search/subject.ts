@@ -4,6 +4,7 @@ import { trecenaOf } from '../calendar/trecena';
 import { dayNumber } from '../content/numbers';
 import { daySign } from '../content/signs';
 import { trecenaPatron } from '../content/trecenas';
+import type { Facet } from './facets';
 import { termsOf } from './terms';
 
 export type Subject =
@@ -11,9 +12,6 @@ export type Subject =
   | { kind: 'number'; number: number }
   | { kind: 'trecena'; ordinal: number }
   | { kind: 'day'; number: number; signIndex: number };
-
-/** What is asked or said about a subject. */
-export type Facet = 'meaning' | 'patron' | 'direction' | 'luck';
 
 export function trecenaSubject(pair: Pair): Subject {
   return { kind: 'trecena', ordinal: trecenaOf(pair).ordinal };

@@ -21,6 +21,10 @@ const SPELLING_RULES: readonly [RegExp, string][] = [
   [/k(?=[ao])/g, 'c'], // Tezcatlipoka
   [/([aeiou])h(?=[^aiou]|$)/g, '$1'], // Ozomahtli, Xiuhtecutli, Ehecatl and eecatl
   [/ts(?=[a-z])/g, 'tz'], // Quetsalcoatl
+  [/itzt?l/g, 'iztl'], // Itztlacoliuhqui and Itzlacoliuhqui, Miquitzli
+  [/qu(?=etzp|intl)/, 'cu'], // quetzpallin, Itzquintli
+  [/couatl$/, 'coatl'], // Cohuatl
+  [/^chalchiuit/, 'chalchiut'], // Chalchihuitlicue
   [/ll(?=in$)/, 'l'], // ollin, cuetzpallin
 ];
 
@@ -42,8 +46,21 @@ export function plainText(text: string): string {
   return wordsOf(text).join(' ');
 }
 
+export function respelt(word: string): string {
+  return SPELLING_RULES.reduce((spelt, [from, to]) => spelt.replace(from, to), word);
+}
+
 export function termOf(word: string): string {
-  return SPELLING_RULES.reduce((term, [from, to]) => term.replace(from, to), stemmer(word));
+  return respelt(stemmer(word));
+}
+
+export interface Word {
+  typed: string;
+  term: string;
+}
+
+export function plainOf(words: Word[]): string {
+  return words.map(({ typed }) => typed).join(' ');
 }
 
 export function termsOf(text: string): string[] {

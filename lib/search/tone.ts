@@ -1,27 +1,31 @@
 /** Which passages dwell on sacrifice or costume, and which questions ask for that. */
-import type { BookPassage, Tone } from './corpus';
+import type { BookEntry, BookPassage, Tone } from './corpus';
 import { plainText } from './terms';
 
-const GORE = new RegExp(
-  [
-    /\b(tore|torn|tear\w*|cut\w*|pluck\w*|pull\w*|drag\w*|took|tak\w+|dr[ae]w\w*|wrench\w*) (out|forth) (\w+ ){0,3}hearts?\b/,
-    /\bhearts? (\w+ ){0,4}(torn|cut|plucked|pulled|taken|extracted|removed|thrown|offered)\b/,
-    /\b(open\w*|rip\w*|cut\w*) (\w+ ){0,2}(breasts?|chests?|throats?)\b/,
-    /\b(breasts?|throats?) (\w+ ){0,2}(opened|cut)\b/,
-    /\b(cut\w*|struck|strik\w+|smote) off (\w+ ){1,2}heads?\b|\bheads? (\w+ ){0,2}(cut|struck) off/,
-    /\b(were|was|then|and|they|being|been) (\w+ )?(flayed|skinned|beheaded|decapitated)\b/,
-    /\b(flaying|palpitating|reeking|disembowel\w*|impaled|human flesh|burn(ed|t) alive)\b/,
-    /\b(flesh|bod(y|ies)) (\w+ ){0,5}(eaten|cooked)\b|\b(ate|eaten|eat|cooked) the (flesh|bodies)/,
-    /\b(children|infants|babes|babies|boys|girls) (\w+ ){0,6}(sacrificed|slain|killed|immolated|butchered|drowned|to death)\b/,
-    /\b(sacrific\w+|slew|kill\w*|immolat\w+|butcher\w*) (\w+ ){0,4}(children|infants|babes|babies)\b/,
-    /\b(victims?|captives?|slaves?) (\w+ ){0,8}(into the (fire|flames)|with arrows|to death)\b/,
-  ]
-    .map(({ source }) => source)
-    .join('|'),
-);
-const RITUAL_KILLING = /\b(sacrific\w+|victims?|captives?|immolat\w+|slaves?|priests?|flay\w+)\b/;
-const VICTIMS = /\b(sacrificed|human sacrifices?|victims?|immolat\w+|flayed|human skin)\b/;
-const COSTUME_HEADING = /insignia|appearance|statu(es|ary)|wall-paintings|masks|pottery/i;
+const GORE = [
+  /\b(tore|torn|tear\w*|cut\w*|pluck\w*|pull\w*|drag\w*|took|tak\w+|dr[ae]w\w*) (out|forth) (\w+ ){0,3}hearts?\b/,
+  /\bhearts? (\w+ ){0,6}(torn|cut|plucked|pulled|taken|extracted|removed|thrown|offered|out of)\b/,
+  /\b(open\w*|rip\w*|cut\w*) (\w+ ){0,2}(breasts?|chests?|throats?)\b/,
+  /\b(breasts?|throats?) (\w+ ){0,2}(opened|cut)\b/,
+  /\b(cut\w*|struck|strik\w+|smote) off (\w+ ){1,2}heads?\b|\bheads? (\w+ ){0,2}(cut|struck) off/,
+  /\b(flayed (human |skin|victim|wom|person)|(was|were|and|they|been) (\w+ )?(flayed|skinned|beheaded|decapitated))/,
+  /\b(skins?|heads|blood) (\w+ ){0,4}(victims?|captives?|sacrificed)\b|\bthigh skin\b/,
+  /\b(palpitating|reeking|disembowel\w*|impaled|spitted|slaughtered|human flesh|(burn(ed|t)|buried) alive|smoking hearts|human hearts)\b/,
+  /\b(flesh|bod(y|ies)) (\w+ ){0,5}(eaten|cooked)\b|\b(ate|eaten|eat|cooked|carving) the (flesh|bodies)/,
+  /\b(children|infants|babes|babies|boys|girls) (\w+ ){0,6}(sacrificed|slain|killed|immolated|butchered|drowned|to death)\b/,
+  /\b(sacrific(ed|ing|es? of)|slew|kill\w*|immolat\w+|butcher\w*) (\w+ ){0,4}(children|infants|babes|babies)\b/,
+  /\b(victims?|captives?|slaves?) (\w+ ){0,8}(into the (fire|flames)|to death|crushed|stretched|agon(y|ies))\b/,
+  /\b(shoot\w*|shot) (\w+ ){0,3}with arrows\b|\bburn(ed|ing) (the )?victims?\b/,
+];
+/** Without one of these, the violence is that of a myth, such as a battle between gods. */
+const RITE = /\b(sacrific\w+|victims?|captives?|immolat\w+|slaves?|priests?|flay\w+)\b/;
+const VICTIMS = /\b(sacrificed|human sacrifices?|victims?|captives?|immolat\w+|human skin)\b/g;
+const KILLING = /\b(sacrificed|slain|slew|killed|slaughter|dispatched|blood)\b/;
+/** A passage with so many victims in it is an account of the rite, whatever its verbs. */
+const MANY_VICTIMS = 3;
+const GRAPHIC_HEADING = /sacrifices? of (children|slaves)|eating the bodies|skin-bearers/i;
+const COSTUME_HEADING =
+  /(insignia|appearance|statu(es|ary)|paintings|masks|pottery)(?!.*(myth|nature))/i;
 
 const ASKS_ABOUT_VIOLENCE =
   /\b(sacrifi\w+|victims?|captives?|prisoners?|kill\w*|murder\w*|execut\w+|blood\w*|flay\w*|skin\w*|cannibal\w*|behead\w*|decapitat\w+|tortur\w+|gladiat\w+|tzompantli|skull racks?|violen\w+|gory|brutal|hearts|(eat|ate|eating) (people|humans?|flesh))\b/;
@@ -30,18 +34,25 @@ const ASKS_ABOUT_LOOKS =
 
 export function toneOf({ heading, text }: BookPassage): Tone {
   const plain = plainText(text);
-  if (GORE.test(plain) && RITUAL_KILLING.test(plain)) return 'graphic';
-  if (COSTUME_HEADING.test(heading)) return 'costume';
-  return VICTIMS.test(plain) ? 'sacrifice' : 'plain';
+  const victims = plain.match(VICTIMS)?.length ?? 0;
+  const isGraphic =
+    GRAPHIC_HEADING.test(heading) ||
+    (victims >= MANY_VICTIMS && KILLING.test(plain)) ||
+    (RITE.test(plain) && GORE.some((pattern) => pattern.test(plain)));
+  if (isGraphic) return 'graphic';
+
+  return victims > 0 ? 'sacrifice' : 'gentle';
 }
 
+const GENTLE_WEIGHTS: Record<Tone, number> = { gentle: 1, sacrifice: 0.85, graphic: 0 };
+const COSTUME_WEIGHT = 0.6;
+
 /** What a passage's score is multiplied by, for a question given as plain text. */
-export function toneWeights(question: string): Record<Tone, number> {
-  const isAboutViolence = ASKS_ABOUT_VIOLENCE.test(question);
-  return {
-    plain: 1,
-    costume: ASKS_ABOUT_LOOKS.test(question) ? 1 : 0.6,
-    sacrifice: isAboutViolence ? 1 : 0.8,
-    graphic: isAboutViolence ? 1 : 0,
-  };
+export function suitability(question: string): (passage: BookEntry) => number {
+  const isGentle = !ASKS_ABOUT_VIOLENCE.test(question);
+  // A list says what a god wears, and never why.
+  const wantsCostume = ASKS_ABOUT_LOOKS.test(question) && !/\bwhy\b/.test(question);
+  return ({ tone, heading }) =>
+    (isGentle ? GENTLE_WEIGHTS[tone] : 1) *
+    (!wantsCostume && COSTUME_HEADING.test(heading) ? COSTUME_WEIGHT : 1);
 }

@@ -12,8 +12,8 @@ export const SAMPLE_PASSAGES: BookPassage[] = [
   },
   {
     id: 'sample-serpent',
-    book: 'thomas-1884',
-    pages: [50, 51],
+    book: 'spence-1923',
+    pages: [260, 261],
     heading: 'The Day Signs',
     text: 'Invented test text. The fifth day-sign is Coatl, the serpent, and it signifies a tidy sock drawer.',
   },
