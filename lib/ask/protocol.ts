@@ -9,6 +9,8 @@ export const MAX_ANSWER_CHARACTERS = 4000;
 export const MAX_PASSAGE_CHARACTERS = 3000;
 export const MAX_HISTORY_MESSAGES = 10;
 export const MAX_PASSAGES = 4;
+/** The `work` of a passage that is one of the app's own notes. */
+export const GUIDE_WORK = "Citlali's guide";
 
 function textOfAtMost(limit: number) {
   return z
@@ -16,6 +18,9 @@ function textOfAtMost(limit: number) {
     .regex(/\S/, 'must not be blank')
     .refine((text) => characterCount(text) <= limit, `must have at most ${limit} characters`);
 }
+
+export const questionTextSchema = textOfAtMost(MAX_QUESTION_CHARACTERS);
+export const answerTextSchema = textOfAtMost(MAX_ANSWER_CHARACTERS);
 
 export const sentPassageSchema = z.object({
   id: textOfAtMost(80),
@@ -26,12 +31,12 @@ export const sentPassageSchema = z.object({
 });
 
 const historyMessageSchema = z.discriminatedUnion('role', [
-  z.object({ role: z.literal('user'), text: textOfAtMost(MAX_QUESTION_CHARACTERS) }),
-  z.object({ role: z.literal('assistant'), text: textOfAtMost(MAX_ANSWER_CHARACTERS) }),
+  z.object({ role: z.literal('user'), text: questionTextSchema }),
+  z.object({ role: z.literal('assistant'), text: answerTextSchema }),
 ]);
 
 export const askRequestSchema = z.object({
-  question: textOfAtMost(MAX_QUESTION_CHARACTERS),
+  question: questionTextSchema,
   todayPair: pairSchema,
   birthPair: pairSchema.nullable(),
   history: z.array(historyMessageSchema).max(MAX_HISTORY_MESSAGES),
@@ -40,12 +45,12 @@ export const askRequestSchema = z.object({
 
 export const askResponseSchema = z.object({
   // A refusal may come without text.
-  text: textOfAtMost(MAX_ANSWER_CHARACTERS).or(z.literal('')),
+  text: answerTextSchema.or(z.literal('')),
   citations: z.array(z.object({ passageId: z.string() })),
   refusal: z.boolean(),
 });
 
-export const reportRequestSchema = z.object({ text: textOfAtMost(MAX_ANSWER_CHARACTERS) });
+export const reportRequestSchema = z.object({ text: answerTextSchema });
 
 export type HistoryMessage = z.infer<typeof historyMessageSchema>;
 export type AskRequest = z.infer<typeof askRequestSchema>;

@@ -40,7 +40,7 @@ export function nextDateOfPair(pair: CountedPair, from: IsoDate): IsoDate | null
   return addDays(from, mod(pair.countDay - pairForDate(from).countDay, DAYS_IN_COUNT));
 }
 
-/** The first date from `from` on that has this sign. */
-export function nextDateOfSign(signIndex: number, from: IsoDate): IsoDate | null {
-  return addDays(from, mod(signIndex - pairForDate(from).signIndex, SIGN_COUNT));
+/** The first date later than `after` that has this sign. */
+export function nextDateOfSign(signIndex: number, after: IsoDate): IsoDate | null {
+  return addDays(after, mod(signIndex - pairForDate(after).signIndex - 1, SIGN_COUNT) + 1);
 }
