@@ -1,0 +1,87 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createQueue } from '../queue';
+import type { Billing, PurchaseOutcome, StoreAnswer } from '../services';
+import { valueOf, type Database } from '../storage/database';
+import { entitlementSlot } from '../storage/slots';
+import { cacheAfterCheck, type EntitlementCache } from '../subscription/entitlement';
+import type { DayStore } from './day-store';
+import type { ProfileStore } from './profile-store';
+
+interface SubscriptionState {
+  answer: StoreAnswer | null;
+  cache: EntitlementCache | null;
+  /** The cache could not be read or saved, so there may be no grace while offline. */
+  cacheFailed: boolean;
+  load(): Promise<void>;
+  check(): Promise<StoreAnswer>;
+  restore(): Promise<StoreAnswer>;
+  subscribe(): Promise<PurchaseOutcome>;
+}
+
+interface Dependencies {
+  billing: Billing;
+  database: Database;
+  day: DayStore;
+  profile: ProfileStore;
+}
+
+export function createSubscriptionStore({ billing, database, day, profile }: Dependencies) {
+  // One question to the store at a time, so that a slow old answer cannot undo a purchase.
+  const enqueue = createQueue();
+
+  return createStore<SubscriptionState>((set, get) => {
+    async function remember(answer: StoreAnswer): Promise<StoreAnswer> {
+      day.getState().readClock();
+      const cache = cacheAfterCheck({
+        now: day.getState().now,
+        firstLaunchAt: profile.getState().profile?.firstLaunchAt ?? null,
+        answer,
+        cache: get().cache,
+      });
+      set({ answer, cache });
+      try {
+        await database.update(entitlementSlot, () => cache);
+        set({ cacheFailed: false });
+      } catch {
+        set({ cacheFailed: true });
+      }
+      return answer;
+    }
+
+    function askStore(question: () => Promise<StoreAnswer>): Promise<StoreAnswer> {
+      // An earlier failure says nothing about this attempt, and must not show a paywall meanwhile.
+      if (get().answer?.status === 'unreachable') set({ answer: null });
+      return enqueue(async () => {
+        const answer = await question();
+        // A cache that failed to load is not an empty one: read it again before replacing it.
+        if (get().cacheFailed) await get().load();
+        return remember(answer);
+      });
+    }
+
+    return {
+      answer: null,
+      cache: null,
+      cacheFailed: false,
+
+      async load() {
+        const reading = await database.read(entitlementSlot);
+        set({
+          cache: valueOf(reading) ?? get().cache,
+          cacheFailed: reading.status === 'unreadable',
+        });
+      },
+
+      check: () => askStore(() => billing.getEntitlement()),
+
+      restore: () => askStore(() => billing.restore()),
+
+      async subscribe() {
+        const outcome = await billing.subscribe();
+        if (outcome === 'purchased') await get().check();
+        return outcome;
+      },
+    };
+  });
+}
