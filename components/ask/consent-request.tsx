@@ -1,0 +1,31 @@
+import { useProfile } from '../../hooks/use-profile';
+import { showSaveFailure } from '../../hooks/show-toast';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { ProfileNotice } from '../birth/profile-notice';
+import { Button } from '../ui/button';
+import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
+import { WhatIsSent } from './what-is-sent';
+
+const TITLE = 'Before you ask';
+
+export function ConsentRequest({ onAgreed, onDeclined }: { onAgreed(): void; onDeclined(): void }) {
+  const { change } = useProfile();
+  useAnnouncement(TITLE);
+  return (
+    <Screen>
+      <Text variant="display" role="heading">
+        {TITLE}
+      </Text>
+      <ProfileNotice />
+      <WhatIsSent />
+      <Text color="muted">You can withdraw this in Settings.</Text>
+      <Button
+        label="Agree and send"
+        kind="main"
+        onPress={() => change({ aiConsent: true }).then(onAgreed, showSaveFailure)}
+      />
+      <Button label="Not now" onPress={onDeclined} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import type { Pair } from '../../lib/calendar/pair';
+import { trecenaOf } from '../../lib/calendar/trecena';
+import { pairGloss, pairName } from '../../lib/content/sign-names';
+import { Text } from '../ui/text';
+
+export function PairTitle({ pair }: { pair: Pair }) {
+  return (
+    <View>
+      <Text variant="display" role="heading" centred>
+        {pairName(pair)}
+      </Text>
+      <Text variant="gloss" color="muted" centred>
+        {pairGloss(pair)} · trecena of {pairGloss(trecenaOf(pair).firstDay)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import type { GuideNote } from '../../lib/content/guide';
+import { PageLinks } from '../sources/page-links';
+import { OwnVoice } from '../ui/own-voice';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+
+export function NoteBody({ note }: { note: GuideNote }) {
+  return (
+    <>
+      <Section title="The record">
+        {note.record.map(({ text, sources }) => (
+          <View key={text}>
+            <Text>{text}</Text>
+            <PageLinks pages={sources} />
+          </View>
+        ))}
+      </Section>
+      <OwnVoice>
+        <Text>{note.reading}</Text>
+      </OwnVoice>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { ASPECT_IDS, ASPECTS, type Aspect } from '../../lib/practice/aspects';
+import { describeStar, type Star } from '../../lib/practice/star';
+import { NIGHT, SPACE } from '../../lib/theme';
+import { Panel, useCellStyle } from '../ui/panel';
+import { Text } from '../ui/text';
+import { TextLink } from '../ui/text-link';
+import { Touchable } from '../ui/touchable';
+import { AspectLine } from './aspect-line';
+import { StarFigure } from './star-figure';
+
+function AspectPanel({ aspect }: { aspect: Aspect }) {
+  const { name, god, colour, direction, meaning } = ASPECTS[aspect];
+  useAnnouncement(meaning);
+  return (
+    <Panel style={styles.panel}>
+      <AspectLine aspect={aspect} text={name} />
+      <Text>
+        Citlali ties it to the god {god}, the colour {colour} and the {direction}.
+      </Text>
+      <TextLink
+        label="Where the four aspects come from"
+        onPress={() => router.navigate('/guide/aspects')}
+      />
+    </Panel>
+  );
+}
+
+export function NightSky({ star }: { star: Star }) {
+  const [picked, setPicked] = useState<Aspect | null>(null);
+  const pick = (aspect: Aspect) => setPicked(aspect === picked ? null : aspect);
+
+  return (
+    <>
+      <LinearGradient colors={[NIGHT.zenith, NIGHT.horizon]} style={[useCellStyle(), styles.sky]}>
+        <View accessible role="img" aria-label={describeStar(star)} style={StyleSheet.absoluteFill}>
+          <StarFigure star={star} onPick={pick} />
+        </View>
+        {ASPECT_IDS.map((aspect) => (
+          <Touchable
+            key={aspect}
+            aria-expanded={aspect === picked}
+            onPress={() => pick(aspect)}
+            style={[styles.label, styles[ASPECTS[aspect].direction]]}
+          >
+            <Text
+              variant="gloss"
+              maxFontSizeMultiplier={1.4}
+              style={[styles.name, aspect === picked && styles.picked]}
+            >
+              {ASPECTS[aspect].name}
+            </Text>
+          </Touchable>
+        ))}
+      </LinearGradient>
+      {picked && <AspectPanel aspect={picked} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { aspectRatio: 1, overflow: 'hidden', alignItems: 'center' },
+  label: { position: 'absolute', paddingHorizontal: SPACE.md },
+  north: { top: 0 },
+  south: { bottom: 0 },
+  // Under their arms, which at full length reach almost to the edge.
+  east: { right: 0, top: '52%' },
+  west: { left: 0, top: '52%' },
+  name: { color: NIGHT.starlight },
+  picked: { textDecorationLine: 'underline' },
+  panel: { paddingVertical: SPACE.sm },
+});

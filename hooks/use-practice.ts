@@ -1,0 +1,46 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { IsoDate } from '../lib/calendar/date';
+import { yearOf, type PracticeEntry } from '../lib/practice/entry';
+import { foundValues, valueOf } from '../lib/storage/database';
+import { useStores } from './app-context';
+
+type DayOfPractice =
+  | { status: 'loading' }
+  | { status: 'unreadable'; readAgain(): void }
+  | { status: 'unanswered' }
+  | { status: 'answered'; entry: PracticeEntry };
+
+export function usePracticeOn(date: IsoDate): DayOfPractice {
+  const { years, loadYear } = useStore(useStores().practice);
+  const year = yearOf(date);
+  const reading = years[year];
+
+  useEffect(() => {
+    if (!reading) void loadYear(year);
+  }, [reading, loadYear, year]);
+
+  if (!reading) return { status: 'loading' };
+  if (reading.status === 'unreadable') return { ...reading, readAgain: () => loadYear(year) };
+  const entry = valueOf(reading)?.find(({ localDate }) => localDate === date);
+  return entry ? { status: 'answered', entry } : { status: 'unanswered' };
+}
+
+export function usePracticeHistory() {
+  const { years, history, loadHistory } = useStore(useStores().practice);
+
+  useEffect(() => {
+    if (history === 'not-loaded') void loadHistory();
+  }, [history, loadHistory]);
+
+  const newestFirst = useMemo(() => {
+    const oldestFirst = Object.entries(years).sort(([a], [b]) => Number(a) - Number(b));
+    return foundValues(oldestFirst.map(([, reading]) => reading))
+      .flat()
+      .reverse();
+  }, [years]);
+  const unreadableYears = Object.keys(years).filter((year) => years[year]?.status === 'unreadable');
+
+  return { status: history, newestFirst, unreadableYears, readAgain: loadHistory };
+}
