@@ -41,6 +41,10 @@ export async function createApp(settings: Settings, log: LogStream): Promise<Fas
     const ms = Math.round(reply.elapsedTime);
     request.log.info({ route: request.routeOptions.url, status: reply.statusCode, ms }, 'replied');
   });
+  app.addHook('preClose', async () => {
+    // Otherwise a connection that is busy now would delay the exit by its whole keep-alive time.
+    app.server.keepAliveTimeout = 1;
+  });
 
   app.get('/health', { logLevel: 'warn' }, async () => ({ status: 'ok' }));
   addAskRoute(app, settings);

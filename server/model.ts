@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Anthropic } from '@anthropic-ai/sdk';
 
 import type { AskRequest, AskResponse } from '../lib/ask/protocol';
 import { readAnswer } from './answer';
 import { describeError, Failure } from './failure';
+import { leanFetch } from './lean-fetch';
 import { INSTRUCTIONS, userMessage } from './prompt';
 import type { Settings } from './settings';
 
@@ -21,9 +24,16 @@ export function createModel(settings: Settings): Model {
     maxRetries: 0,
     logLevel: 'off',
     openTelemetry: false,
+    fetch: leanFetch,
   });
 
+  // One call starts on each turn of the event loop. Otherwise, in a burst, none would leave until
+  // all had been prepared, and the answers would then queue up again on their way back.
+  let turn = Promise.resolve();
+
   return async (request, signal) => {
+    turn = turn.then(() => setImmediate());
+    await turn;
     try {
       const message = await client.messages.create(
         {
