@@ -2,7 +2,7 @@
 import { dayNumber } from '../content/numbers';
 import { signName } from '../content/sign-names';
 import { daySign } from '../content/signs';
-import { anyOf, type Concept } from './concepts';
+import { anyOf, supportedBy, type Concept } from './concepts';
 import type { Facet } from './facets';
 import { patronTerms, subjectTag, type Subject } from './subject';
 import { pairsIn, termsOf } from './terms';
@@ -23,7 +23,8 @@ function answerTerms(subject: Subject, facet: Facet): string[] {
     return pairsIn(termsOf(`${subject.number} ${numeral}`));
   }
   if (subject.kind === 'number') return [String(subject.number)];
-  if (subject.kind !== 'sign') return [];
+  if (subject.kind === 'day') return termsOf('feast festival born');
+  if (subject.kind === 'trecena') return [];
   if (facet === 'direction') return termsOf(daySign(subject.signIndex).direction.name);
   const { nahuatl, gloss } = signName(subject.signIndex);
   return facet === 'name' ? pairsIn(termsOf(`${nahuatl} ${gloss}`)) : termsOf(gloss);
@@ -37,6 +38,13 @@ function shareOf(subject: Subject, subjects: Subject[], facet: Facet): number {
   return 1;
 }
 
+export function patronConcepts(subjects: Subject[]): Concept[] {
+  return subjects
+    .slice(0, 1)
+    .flatMap(patronTerms)
+    .map((term) => ({ term, synonyms: [], weight: 1 }));
+}
+
 export function calendarConcepts(subjects: Subject[], facet: Facet, weight: number): Concept[] {
   const ofSubjects = subjects.flatMap((subject) => {
     const share = weight * shareOf(subject, subjects, facet);
@@ -44,8 +52,8 @@ export function calendarConcepts(subjects: Subject[], facet: Facet, weight: numb
       anyOf([subjectTag(subject, 'named')], share),
       anyOf([subjectTag(subject, facet)], share),
       anyOf([subjectTag(subject, 'cited')], share * (facet === 'meaning' ? 1 : 0.5)),
-      anyOf(answerTerms(subject, facet), share * (facet === 'name' ? 1.5 : 0.5)),
+      supportedBy(answerTerms(subject, facet), share * (facet === 'name' ? 1.5 : 0.5)),
     ];
   });
-  return [...ofSubjects, anyOf(termsOf(BOOK_WORDS[facet]), weight)];
+  return [...ofSubjects, supportedBy(termsOf(BOOK_WORDS[facet]), weight)];
 }

@@ -1,6 +1,6 @@
 /** Works out which sign, number or trecena a question is about, whether named or pointed at. */
-import type { Pair } from '../calendar/pair';
-
+import { mod } from '../calendar/mod';
+import { NUMBER_COUNT, SIGN_COUNT, type Pair } from '../calendar/pair';
 import type { DayNames, SignMention } from './day-names';
 import { isFacetWord } from './facets';
 import type { Inquiry } from './inquiry';
@@ -9,12 +9,12 @@ import { trecenaSubject, type Subject } from './subject';
 import { plainOf, type Word } from './terms';
 
 const TODAY =
-  /\b(todays?|tonights?|hoy|(this|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|are we in|we (re|are) in|were in now|right now|what day is it)\b/;
+  /\b(todays?|tonights?|hoy|(this|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|are we in|we (re|are) in|were in now|right now|(what|whose) day is (it|this))\b/;
 const NOWADAYS = /\b(still|anymore|modern|survives?d?)\b/;
 const BIRTH =
   /\b(my (\w+ ){0,2}(signs?|daysign|numbers?|day|birth\w*|bday|trecena|week|patron|god|goddess|deity|pair|direction|horoscope|personality|chart|symbol)|my animal|i was born|was i born|about me|(sign|animal|number) am i|(rules|protects|over) me|mine|mi (signo|numero|dia|trecena|dios)|naci)\b/;
 const TRECENA = /\b(trecenas?|weeks?|13 days?|period|semana)\b/;
-const NUMBER = /\b(numbers?|numeral|numero|tone)\b/;
+const NUMBER = /\b(numbers?|numeral|numero|tone|lord of the day|day lord)\b/;
 /** These have cycles of their own, which a pair does not tell. */
 const OTHER_CYCLES = /\b(night (lords?|gods?)|of the night|years?|months?|veintenas?)\b/;
 /** Next to these, "deer" or "water" is the sign and not the thing. */
@@ -23,11 +23,21 @@ const BEFORE_A_SIGN =
 const AFTER_A_SIGN = /^(signs?|days?|trecena|week|people|person)$/;
 const SIGN_TALK =
   /\b(signs?|patron|rul(es?|er)|means?|meaning|significa|symboli[sz]e|represents?|direction|(un)?lucky)\b/;
+/** "What did death mean to them?" is not about the sign. */
+const OF_THE_PAST = /\b(did|aztecs|them|they)\b/;
+/** Ehecatl is a god as well, and Cipactli a creature. */
+const ASKS_WHO = /^who(s| s| is| was) \w+$/;
 /** The words that do the pointing. They say nothing more once the subject is known. */
 const POINTER =
-  /^(todays?|tonights?|hoy|current|present|right|morning|days?|dia|date|daysign|signs?|signo|birth\w*|bday|born|naci|trecenas?|weeks?|semana|period|13|numbers?|numeral|numero|tone|horoscope|chart)$/;
+  /^(todays?|tonights?|hoy|current|present|right|morning|days?|dia|date|daysign|signs?|signo|birth\w*|bday|born|naci|trecenas?|weeks?|semana|period|13|numbers?|numeral|numero|tone|horoscope|chart|mine|tomorrows?|yesterdays?)$/;
 
 const MAX_SIGNS = 2;
+
+const DAYS_FROM_TODAY: readonly [RegExp, number][] = [
+  [TODAY, 0],
+  [/\b(tomorrows?|manana)\b/, 1],
+  [/\b(yesterdays?|ayer)\b/, -1],
+];
 
 export interface CalendarQuestion {
   /** The first is what is asked about, and any others bear on it. */
@@ -36,7 +46,7 @@ export interface CalendarQuestion {
   rest: Word[];
 }
 
-function partsOf(pair: Pair, plain: string): Subject[] {
+export function partsOf(pair: Pair, plain: string): Subject[] {
   const { number, signIndex } = pair;
   if (TRECENA.test(plain)) return [trecenaSubject(pair)];
   if (NUMBER.test(plain) && !/\bsign\b/.test(plain)) return [{ kind: 'number', number }];
@@ -47,6 +57,14 @@ function partsOf(pair: Pair, plain: string): Subject[] {
   ];
 }
 
+function daysPointedAt(plain: string, { number, signIndex }: Pair): Pair[] {
+  if (NOWADAYS.test(plain)) return [];
+  return DAYS_FROM_TODAY.filter(([pointer]) => pointer.test(plain)).map(([, days]) => ({
+    number: mod(number - 1 + days, NUMBER_COUNT) + 1,
+    signIndex: mod(signIndex + days, SIGN_COUNT),
+  }));
+}
+
 function namedSubjects({ number, signIndex }: SignMention, plain: string): Subject[] {
   if (number !== null) return partsOf({ number, signIndex }, plain);
   return [
@@ -54,7 +72,7 @@ function namedSubjects({ number, signIndex }: SignMention, plain: string): Subje
   ];
 }
 
-function saysNothingElse({ typed }: Word): boolean {
+export function saysNothingElse({ typed }: Word): boolean {
   return STOP_WORDS.has(typed) || POINTER.test(typed) || isFacetWord(typed);
 }
 
@@ -65,6 +83,7 @@ function isSign({ isNahuatl, number, at }: SignMention, words: Word[]): boolean 
     BEFORE_A_SIGN.test(plainOf(words.slice(0, at))) ||
     AFTER_A_SIGN.test(words[at + 1]?.typed ?? '') ||
     (SIGN_TALK.test(plainOf(words)) &&
+      !OF_THE_PAST.test(plainOf(words)) &&
       words.every((word, other) => other === at || saysNothingElse(word)))
   );
 }
@@ -92,7 +111,7 @@ export function readCalendarQuestion(
 ): CalendarQuestion {
   const plain = plainOf(words);
   const unrelated = { subjects: [], rest: words.filter(({ typed }) => !TODAY.test(typed)) };
-  if (OTHER_CYCLES.test(plain)) return unrelated;
+  if (OTHER_CYCLES.test(plain) || ASKS_WHO.test(plain)) return unrelated;
 
   const mentions = dayNames
     .signsIn(words)
@@ -101,7 +120,7 @@ export function readCalendarQuestion(
   const subjects = [
     ...mentions.flatMap((mention) => namedSubjects(mention, plain)),
     ...(birth && BIRTH.test(plain) && mentions.length === 0 ? partsOf(birth, plain) : []),
-    ...(TODAY.test(plain) && !NOWADAYS.test(plain) ? partsOf(today, plain) : []),
+    ...daysPointedAt(plain, today).flatMap((pair) => partsOf(pair, plain)),
   ];
   if (subjects.length === 0) return namedNumber(words, dayNames) ?? unrelated;
 

@@ -16,6 +16,8 @@ const NAMES_NUMBER = /\b(?:number|numeral|containing a) (\d+)\b|\b(\d+) (?:was|i
 /** The commentaries on the codices speak so of a god's trecena, and never name it. */
 const THESE_THIRTEEN = /\b(these|those) 13 (days|signs)\b/;
 const TABLE_ROW_WORDS = 7;
+/** House, Rabbit, Reed and Flint. */
+const YEAR_BEARERS = [2, 7, 12, 17];
 
 function subjectsOf({ number, signIndex }: SignMention): Subject[] {
   if (number === null) return [{ kind: 'sign', signIndex }];
@@ -50,11 +52,7 @@ function trecenasOfGod(headingTerms: string[]): Subject[] {
 function facetsOf(subject: Subject, sentence: string, passage: BookPassage): Facet[] {
   const plain = plainText(sentence);
   const facets: Facet[] = [];
-  // Four signs also name years, and most passages that have them speak of that.
-  const isOfYears =
-    /\byears?\b/.test(plain) ||
-    ['acatl', 'tecpatl'].every((sign) => wordsOf(passage.text).includes(sign));
-  if (SAYS_MEANING.test(plain) && !isOfYears) facets.push('meaning');
+  if (SAYS_MEANING.test(plain) && !/\byears?\b/.test(plain)) facets.push('meaning');
   if (SAYS_LUCK.test(plain)) facets.push('luck');
 
   const inSight = termsOf(`${passage.heading} ${sentence}`);
@@ -71,14 +69,21 @@ function facetsOf(subject: Subject, sentence: string, passage: BookPassage): Fac
 export function calendarTags(passage: BookPassage, dayNames: DayNames): string[] {
   const mentionsIn = (text: string) =>
     dayNames.signsIn(wordsOf(text).map((typed) => ({ typed, term: termOf(typed) })));
-  const inNahuatl = mentionsIn(passage.text).filter(({ isNahuatl }) => isNahuatl);
+  const mentions = mentionsIn(passage.text);
+  const listsSigns = new Set(mentions.map(({ signIndex }) => signIndex)).size > SIGN_COUNT / 2;
+  const certain = mentions.filter(({ isNahuatl }) => isNahuatl || listsSigns);
+
+  // A passage with all four is about the years or is a bare list, and says nothing of days.
+  const hasYearBearers = YEAR_BEARERS.every((bearer) =>
+    mentions.some(({ signIndex }) => signIndex === bearer),
+  );
 
   const tags = sentencesOf(passage.text).flatMap((sentence) => {
     // A row's ordinal is not a day's number.
     const words = wordsOf(sentence.replace(/^\W*\d+/, ''));
     const plain = words.join(' ');
     const isSign = ({ signIndex, number, at }: SignMention) =>
-      inNahuatl.some((named) => named.signIndex === signIndex) ||
+      certain.some((named) => named.signIndex === signIndex) ||
       /^(sign|day)$/.test(words[number === null ? at - 1 : at - 2] ?? '');
     const subjects = [
       ...mentionsIn(plain).filter(isSign).flatMap(subjectsOf),
@@ -88,7 +93,9 @@ export function calendarTags(passage: BookPassage, dayNames: DayNames): string[]
     ];
     return subjects.flatMap((subject) => [
       subjectTag(subject, 'named'),
-      ...facetsOf(subject, sentence, passage).map((facet) => subjectTag(subject, facet)),
+      ...facetsOf(subject, sentence, passage)
+        .filter((facet) => facet !== 'meaning' || !hasYearBearers)
+        .map((facet) => subjectTag(subject, facet)),
     ]);
   });
   return [...new Set(tags)];

@@ -10,9 +10,6 @@ import { subjectTag } from './subject';
 const MAX_NOTES_BESIDE_BOOKS = 2;
 /** A note on the topic needs this share of the best passage's score to take a book's place. */
 const NOTE_BAR = 0.8;
-/** What is left of a passage's score for each better one from the same section. */
-const REPEAT_WEIGHT = 0.9;
-const SHORTLIST = 20;
 
 interface Scored<Entry> {
   entry: Entry;
@@ -26,13 +23,6 @@ function best<Entry>(scored: Scored<Entry>[], count: number): Scored<Entry>[] {
     .slice(0, count);
 }
 
-function varied(ranked: Scored<BookEntry>[]): Scored<BookEntry>[] {
-  return ranked.map(({ entry, score }, at) => {
-    const repeats = ranked.slice(0, at).filter((other) => other.entry.heading === entry.heading);
-    return { entry, score: score * REPEAT_WEIGHT ** repeats.length };
-  });
-}
-
 export function choose(query: Query, corpus: Corpus, index: SearchIndex) {
   const noteAt = (id: number) => itemAt(corpus.notes, id - corpus.passages.length);
   const scoredPassages: Scored<BookEntry>[] = [];
@@ -42,13 +32,15 @@ export function choose(query: Query, corpus: Corpus, index: SearchIndex) {
     if (entry) scoredPassages.push({ entry, score: score * query.suits(entry) });
     else scoredNotes.push({ entry: noteAt(id), score });
   });
-  const passages = best(varied(best(scoredPassages, SHORTLIST)), MAX_PASSAGES);
+  const passages = best(scoredPassages, MAX_PASSAGES);
 
   const hasBooks = corpus.passages.length > 0;
-  const ofSubjects = query.subjects
-    .flatMap((subject) => index.find(subjectTag(subject, 'note')))
+  const ofSubjects = query.noted
+    .flatMap((subject) => index.find(subjectTag(subject, 'note'), () => true).hits)
     .map(({ id }) => noteAt(id));
-  const onTopic = best(scoredNotes, hasBooks ? 1 : MAX_PASSAGES)
+  // A sign's note names many gods in passing, and the books say more of each.
+  const eligible = scoredNotes.filter(({ entry }) => entry.isTopic || !hasBooks);
+  const onTopic = best(eligible, hasBooks ? 1 : MAX_PASSAGES)
     .filter(({ score }) => score >= NOTE_BAR * (passages[0]?.score ?? 0))
     .map(({ entry }) => entry);
   const notes = [...new Set([...ofSubjects, ...onTopic])].slice(

@@ -20,6 +20,8 @@ export interface BookEntry extends BookPassage {
 export interface NoteEntry {
   id: string;
   title: string;
+  /** False for the note of a sign or a number. */
+  isTopic: boolean;
   text: string;
 }
 

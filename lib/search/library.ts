@@ -2,14 +2,12 @@ import { BOOKS, type PageReference } from '../content/books';
 import { itemAt } from '../item-at';
 import { choose } from './choose';
 import { liesOn } from './citations';
-import type { Lexicon } from './concepts';
 import type { BookPassage, Corpus, NoteEntry } from './corpus';
-import { openDayNames } from './day-names';
 import type { Inquiry } from './inquiry';
+import { openLexicon, type Lexicon } from './lexicon';
 import { GUIDE, type Passage } from './passage';
 import { readQuery } from './query';
-import { openIndex } from './search-index';
-import { openVocabulary } from './vocabulary';
+import { soundsDesperate } from './tone';
 
 export interface Library {
   /** The four passages, or fewer, most likely to answer. Notes of the guide come first. */
@@ -32,12 +30,9 @@ export function openLibrary(corpus: Corpus): Library {
   let lexicon: Lexicon | undefined;
   return {
     search(inquiry) {
-      lexicon ??= {
-        index: openIndex(corpus.index),
-        vocabulary: openVocabulary(),
-        dayNames: openDayNames(),
-        names: new Set(corpus.names),
-      };
+      // Someone in distress needs help, and no quotation about the paradise of the dead.
+      if (soundsDesperate(inquiry.question)) return [];
+      lexicon ??= openLexicon(corpus);
       const { notes, passages } = choose(readQuery(inquiry, lexicon), corpus, lexicon.index);
       return [...notes.map(fromGuide), ...passages.map(fromBook)];
     },

@@ -14,11 +14,16 @@ import { toneOf } from './tone';
 import { openVocabulary } from './vocabulary';
 
 /** The id is the FNV-1a hash of the text, so that a reworded note never replaces a cited one. */
-function noteEntry(note: GuideNote): NoteEntry {
+function noteEntry(note: GuideNote, isTopic: boolean): NoteEntry {
   const text = noteText(note);
   let hash = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return { id: `${GUIDE}-${note.id}-${(hash >>> 0).toString(16)}`, title: note.title, text };
+  return {
+    id: `${GUIDE}-${note.id}-${(hash >>> 0).toString(16)}`,
+    title: note.title,
+    isTopic,
+    text,
+  };
 }
 
 function subjectsByNote(): Map<string, Subject[]> {
@@ -61,14 +66,16 @@ export function makeCorpus(passages: BookPassage[]): Corpus {
   const noteTexts = notes.map((note) => ({
     heading: note.title,
     text: [...note.record.map(({ text }) => text), note.reading].join('\n'),
-    tags: subjectsOf(note).map((subject) => subjectTag(subject, 'note')),
+    tags: subjects.has(note.id)
+      ? subjectsOf(note).map((subject) => subjectTag(subject, 'note'))
+      : termsOf(note.title).map(definitionTag),
   }));
 
   const wanted = new Set([...openVocabulary().values()].flat());
   const entries = passages.map((passage) => ({ ...passage, tone: toneOf(passage) }));
   return {
     passages: entries,
-    notes: notes.map(noteEntry),
+    notes: notes.map((note) => noteEntry(note, !subjects.has(note.id))),
     signPassages: findSignPassages(entries),
     names: [...names],
     index: JSON.stringify(buildIndex([...bookTexts, ...noteTexts], wanted)),

@@ -1,115 +1,115 @@
 /** Puts together what to search for: the question, and the context that it points at. */
-import { calendarConcepts } from './calendar-concepts';
-import { readCalendarQuestion } from './calendar-question';
+import { calendarConcepts, patronConcepts } from './calendar-concepts';
+import { saysNothingElse } from './calendar-question';
 import {
   anyOf,
   conceptsOf,
+  isMajor,
   pairConcepts,
-  readWords,
+  supportedBy,
   termsOfConcept,
   type Concept,
-  type Lexicon,
 } from './concepts';
 import type { BookEntry } from './corpus';
 import { definitionTag } from './definitions';
-import { facetAsked, isFacetWord } from './facets';
-import { leaning, SOMEONE } from './follow-up';
+import { facetAsked } from './facets';
+import { followUp } from './follow-up';
 import type { Inquiry } from './inquiry';
-import { patronTerms, type Subject } from './subject';
-import { plainOf, type Word } from './terms';
+import type { Lexicon } from './lexicon';
+import { readQuestion, type Reading } from './reading';
+import type { Subject } from './subject';
 import { suitability } from './tone';
 
 export interface Query {
   concepts: Concept[];
-  subjects: Subject[];
-  /** What a passage's score is multiplied by, given the question's tone. */
+  /** The subjects whose notes come first, whatever they score. */
+  noted: Subject[];
+  /** What a passage's score is multiplied by. */
   suits(passage: BookEntry): number;
 }
 
-interface Reading {
-  plain: string;
-  subjects: Subject[];
-  rest: Word[];
-  concepts: Concept[];
-  names: Concept[];
-}
-
+/** For a sign beside a question of its own: "is today good for a wedding?" is about weddings. */
 const BACKGROUND_WEIGHT = 0.4;
+/** For what the question implies: a god's name from his office, or his office from his name. */
+const IMPLIED_WEIGHT = 0.6;
+
+const ASKS_WHY = /\b(why|purpose|reasons?|point of|por que)\b/;
+const ASKS_FOR_A_GOD = /\b(god|goddess|deity|patron|dios|diosa|pray|worship)\b/;
 /** Beside a name, these terms still ask no more than who it is. */
-const ASKS_WHO = /^(god|goddess|deiti|mean|import|role|domain|famou|associ)$/;
+const ASKS_WHO =
+  /^(god|goddess|deiti|dio|diosa|mean|import|role|domain|famou|associ|repres|symbol|rule)$/;
 
-function read(question: string, inquiry: Inquiry, lexicon: Lexicon): Reading {
-  const words = readWords(question, lexicon);
-  const { subjects, rest } = readCalendarQuestion(words, inquiry, lexicon.dayNames);
-  const concepts = conceptsOf(rest, lexicon);
-  const names = concepts.filter(({ term }) => term !== null && lexicon.names.has(term));
-  return { plain: plainOf(words), subjects, rest, concepts, names };
-}
+function aboutCalendar({ subjects, rest }: Reading, lexicon: Lexicon): Omit<Query, 'suits'> {
+  const facet = facetAsked(rest.map(({ typed }) => typed));
+  const others = rest.filter((word) => !saysNothingElse(word)).map(({ term }) => term);
+  const own =
+    others.length === 0
+      ? []
+      : conceptsOf(rest, lexicon).filter(({ term }) => term === null || others.includes(term));
+  const asked = facet === 'patron' && own.length > 0 ? [...patronConcepts(subjects), ...own] : own;
 
-function patronOf(subjects: Subject[]): Concept[] {
-  return subjects
-    .slice(0, 1)
-    .flatMap(patronTerms)
-    .map((term) => ({ term, synonyms: [], weight: 1 }));
-}
-
-function withPrevious(now: Reading, before: Reading): Reading {
-  if (now.subjects.length > 0) return now;
-  const weight = leaning(
-    now.plain,
-    before.plain,
-    now.concepts.filter(({ weight }) => weight >= 1).length,
-    now.names.length > 0,
-  );
-  if (weight === 0) return now;
-
-  const plain = `${before.plain} ${now.plain}`;
-  if (before.subjects.length > 0 && SOMEONE.test(now.plain)) {
-    const patrons = patronOf(before.subjects);
-    return { ...now, plain, concepts: [...patrons, ...now.concepts], names: patrons };
-  }
-  if (before.subjects.length > 0) return { ...now, plain, subjects: before.subjects };
-  const topic = before.names.length > 0 && now.concepts.length > 0 ? before.names : before.concepts;
-  const carried = topic.map((concept) => ({ ...concept, weight: concept.weight * weight }));
+  const signs = subjects.filter(({ kind }) => kind === 'sign');
+  const isOfWholeDay =
+    signs.length === 1 && own.length === 0 && (facet === 'meaning' || facet === 'luck');
   return {
-    ...now,
-    plain,
-    concepts: [...carried, ...now.concepts],
-    names: [...before.names, ...now.names],
+    concepts: [
+      ...asked,
+      ...pairConcepts(asked),
+      ...calendarConcepts(subjects, facet, own.length > 0 ? BACKGROUND_WEIGHT : 1),
+    ],
+    noted: signs.length === 0 || isOfWholeDay ? subjects : signs,
   };
 }
 
-function aboutCalendar({ subjects, rest }: Reading, lexicon: Lexicon): Concept[] {
-  const facet = facetAsked(rest.map(({ typed }) => typed));
-  const own = conceptsOf(
-    rest.filter(({ typed }) => !isFacetWord(typed)),
-    lexicon,
-  );
-  if (own.length === 0) return calendarConcepts(subjects, facet, 1);
-
-  // "Is today good for a wedding?" is about weddings first.
-  const asked = facet === 'patron' ? [...patronOf(subjects), ...own] : own;
-  return [
-    ...asked,
-    ...pairConcepts(asked),
-    ...calendarConcepts(subjects, facet, BACKGROUND_WEIGHT),
-  ];
+/** "The rain god" is as good as his name. */
+function godsMeant({ plain, concepts, names }: Reading, { gods, vocabulary }: Lexicon): string[] {
+  if (names.length > 0 || !ASKS_FOR_A_GOD.test(plain)) return [];
+  const meant = concepts.flatMap(({ term }) => gods.get(term ?? '') ?? []);
+  return meant.flatMap((name) => vocabulary.get(name) ?? [name]);
 }
 
-function aboutAnything({ concepts, names }: Reading): Concept[] {
-  const asked = concepts.filter(({ term, weight }) => weight >= 1 && !ASKS_WHO.test(term ?? ''));
-  const wantsDefinition = asked.length === 1 || asked.length === names.length;
-  const definitions = (wantsDefinition ? asked : names).map((concept) =>
-    anyOf(termsOfConcept(concept).map(definitionTag), wantsDefinition ? 1.5 : 0.15),
+function officesOf(names: Concept[], { gods }: Lexicon): string[] {
+  const terms = names.flatMap(termsOfConcept);
+  return [...gods]
+    .filter(([, holders]) => holders.some((name) => terms.includes(name)))
+    .map(([office]) => office);
+}
+
+/** A reason is given in other words than the thing itself, which the vocabulary lists under "why". */
+function reasonsFor({ plain, rest }: Reading, { vocabulary }: Lexicon): string[] {
+  if (!ASKS_WHY.test(plain)) return [];
+  return rest.flatMap(({ term }) => vocabulary.get(`why ${term}`) ?? []);
+}
+
+function aboutAnything(reading: Reading, lexicon: Lexicon): Concept[] {
+  const { concepts, names } = reading;
+  const gods = godsMeant(reading, lexicon);
+  const stated = [
+    ...concepts,
+    ...pairConcepts(concepts),
+    anyOf(gods, IMPLIED_WEIGHT),
+    supportedBy(reasonsFor(reading, lexicon), 1),
+  ];
+
+  const asked = concepts.filter(
+    (concept) => isMajor(concept) && !ASKS_WHO.test(concept.term ?? ''),
   );
-  return [...concepts, ...pairConcepts(concepts), ...definitions];
+  const wantsDefinition = asked.length === 1 || asked.length === names.length;
+  if (!wantsDefinition) return stated;
+  const toDefine = [...asked.map(termsOfConcept), gods];
+  return [
+    ...stated,
+    ...toDefine.map((terms) => anyOf(terms.map(definitionTag), 1)),
+    supportedBy(officesOf(names, lexicon), IMPLIED_WEIGHT),
+  ];
 }
 
 export function readQuery(inquiry: Inquiry, lexicon: Lexicon): Query {
   const { question, previous } = inquiry;
-  const alone = read(question, inquiry, lexicon);
-  const reading = previous === null ? alone : withPrevious(alone, read(previous, inquiry, lexicon));
-  const { subjects, plain } = reading;
-  const concepts = subjects.length > 0 ? aboutCalendar(reading, lexicon) : aboutAnything(reading);
-  return { concepts, subjects, suits: suitability(plain) };
+  const alone = readQuestion(question, inquiry, lexicon);
+  const reading =
+    previous === null ? alone : followUp(alone, readQuestion(previous, inquiry, lexicon), lexicon);
+  const suits = suitability(reading.plain, reading.names.length > 0);
+  if (reading.subjects.length > 0) return { ...aboutCalendar(reading, lexicon), suits };
+  return { concepts: aboutAnything(reading, lexicon), noted: [], suits };
 }

@@ -1,19 +1,24 @@
-import MiniSearch, { type Options } from 'minisearch';
+import MiniSearch, { type Options, type SearchOptions } from 'minisearch';
 
 import { pairsIn, sentencesOf, termsOf } from './terms';
 
 export interface IndexedText {
   heading: string;
   text: string;
-  /** Terms that are indexed as they are, without spaces in them. */
+  /** Terms that are indexed as they are. Each has a colon in it, and no space. */
   tags: string[];
+}
+
+interface Found {
+  /** The positions of the candidates that have the term, each with its BM25 score. */
+  hits: { id: number; score: number }[];
+  /** How many texts have it, candidates or not. */
+  matches: number;
 }
 
 export interface SearchIndex {
   size: number;
-  has(term: string): boolean;
-  /** The positions of the texts that have the term, each with its BM25 score. */
-  find(term: string): { id: number; score: number }[];
+  find(term: string, isCandidate: (id: number) => boolean): Found;
   /** The terms that are at most so many edits from this one, the commonest first. */
   near(term: string, edits: number): string[];
 }
@@ -23,15 +28,23 @@ const OPTIONS: Options = {
   // Fields and queries arrive as terms already.
   tokenize: (terms) => terms.split(' '),
   processTerm: (term) => term,
-  // Passages are of much the same length, and a long list of tags is no weaker than a short one.
-  searchOptions: { boost: { heading: 0.6 }, bm25: { k: 1.2, b: 0.2, d: 0.5 } },
 };
+
+const IN_WORDS: SearchOptions = {
+  fields: ['heading', 'text'],
+  boost: { heading: 0.8 },
+  bm25: { k: 1.2, b: 0.4, d: 0.5 },
+};
+/** A table has a tag for every row, and is no weaker for it, so length does not count here. */
+const IN_TAGS: SearchOptions = { fields: ['tags'], bm25: { k: 1.2, b: 0, d: 0.5 } };
+
+const MIN_PAIR_COUNT = 3;
 
 function pairsOf({ heading, text }: IndexedText): string[] {
   return [...heading.split(' > '), ...sentencesOf(text)].flatMap((part) => pairsIn(termsOf(part)));
 }
 
-/** Most pairs of words occur once. Leaving those out, unless they are `wanted`, halves the index. */
+/** Most pairs of words are rare. Leaving those out, unless `wanted`, keeps the index small. */
 export function buildIndex(texts: IndexedText[], wanted: Set<string>): MiniSearch {
   const paired = texts.map((text) => ({ ...text, pairs: pairsOf(text) }));
   const counts = new Map<string, number>();
@@ -45,9 +58,10 @@ export function buildIndex(texts: IndexedText[], wanted: Set<string>): MiniSearc
       id,
       heading: termsOf(heading).join(' '),
       text: termsOf(text).join(' '),
-      tags: [...tags, ...pairs.filter((pair) => counts.get(pair) !== 1 || wanted.has(pair))].join(
-        ' ',
-      ),
+      tags: [
+        ...tags,
+        ...pairs.filter((pair) => (counts.get(pair) ?? 0) >= MIN_PAIR_COUNT || wanted.has(pair)),
+      ].join(' '),
     })),
   );
   return index;
@@ -57,8 +71,19 @@ export function openIndex(json: string): SearchIndex {
   const index = MiniSearch.loadJSON(json, OPTIONS);
   return {
     size: index.documentCount,
-    has: (term) => index.search(term, { fields: ['text'] }).length > 0,
-    find: (term) => index.search(term),
+    find(term, isCandidate) {
+      const matching = new Set<number>();
+      // A boost of 0 skips a text before it is scored, where `filter` would drop it afterwards.
+      function boostDocument(id: number) {
+        matching.add(id);
+        return isCandidate(id) ? 1 : 0;
+      }
+      const hits = index.search(term, {
+        ...(term.includes(':') ? IN_TAGS : IN_WORDS),
+        boostDocument,
+      });
+      return { hits, matches: matching.size };
+    },
     near(term, fuzzy) {
       const counts = new Map<string, number>();
       for (const found of index

@@ -1,5 +1,5 @@
 import type { PageReference } from '../content/books';
-import { alexander, bancroftII, spence, thomas } from '../content/fact';
+import { alexander, spence, thomas } from '../content/fact';
 import { liesOn } from './citations';
 import type { BookEntry } from './corpus';
 

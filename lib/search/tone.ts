@@ -10,7 +10,7 @@ const GORE = [
   /\b(cut\w*|struck|strik\w+|smote) off (\w+ ){1,2}heads?\b|\bheads? (\w+ ){0,2}(cut|struck) off/,
   /\b(flayed (human |skin|victim|wom|person)|(was|were|and|they|been) (\w+ )?(flayed|skinned|beheaded|decapitated))/,
   /\b(skins?|heads|blood) (\w+ ){0,4}(victims?|captives?|sacrificed)\b|\bthigh skin\b/,
-  /\b(palpitating|reeking|disembowel\w*|impaled|spitted|slaughtered|human flesh|(burn(ed|t)|buried) alive|smoking hearts|human hearts)\b/,
+  /\b(palpitating|reeking|disembowel\w*|impaled|spitted|slaughtered|human flesh|(burn(ed|t)|buried|thrown down) alive|living (cargo|altar)|smoking hearts|human hearts)\b/,
   /\b(flesh|bod(y|ies)) (\w+ ){0,5}(eaten|cooked)\b|\b(ate|eaten|eat|cooked|carving) the (flesh|bodies)/,
   /\b(children|infants|babes|babies|boys|girls) (\w+ ){0,6}(sacrificed|slain|killed|immolated|butchered|drowned|to death)\b/,
   /\b(sacrific(ed|ing|es? of)|slew|kill\w*|immolat\w+|butcher\w*) (\w+ ){0,4}(children|infants|babes|babies)\b/,
@@ -27,8 +27,15 @@ const GRAPHIC_HEADING = /sacrifices? of (children|slaves)|eating the bodies|skin
 const COSTUME_HEADING =
   /(insignia|appearance|statu(es|ary)|paintings|masks|pottery)(?!.*(myth|nature))/i;
 
-const ASKS_ABOUT_VIOLENCE =
-  /\b(sacrifi\w+|victims?|captives?|prisoners?|kill\w*|murder\w*|execut\w+|blood\w*|flay\w*|skin\w*|cannibal\w*|behead\w*|decapitat\w+|tortur\w+|gladiat\w+|tzompantli|skull racks?|violen\w+|gory|brutal|hearts|(eat|ate|eating) (people|humans?|flesh))\b/;
+const ASKS_ABOUT_SACRIFICE =
+  /\b(sacrifi\w+|victims|captives?|flay\w*|cannibal\w*|behead\w*|decapitat\w+|gladiat\w+|tzompantli|skull racks?|bloodletting|(eat|ate|eating) (people|humans?|flesh))\b/;
+/** These ask about sacrifice when they are said of a god or of the Aztecs. */
+const MAY_ASK_ABOUT_SACRIFICE =
+  /\b(prisoners|kill\w*|murder\w*|execut\w+|blood\w*|skin\w*|tortur\w+|violen\w+|gory|brutal|hearts)\b/;
+const OF_THE_AZTECS = /\b(they|aztecs?|mexica|priests?|gods?|sun)\b/;
+const OF_ONESELF = /\b(myself|i (\w+ ){0,2}(sacrificed?|make (a )?sacrifices?))\b/;
+const DESPAIR =
+  /\b((kill|hurt|harm|cut|sacrific)\w* myself|i (\w+ ){0,2}(want to|wanna) die|(end|take) my (own )?life|suicidal)\b/;
 const ASKS_ABOUT_LOOKS =
   /\b(looks?|looked|appearance|wears?|wore|wearing|dress\w*|cloth\w+|costumes?|outfits?|depict\w*|portray\w*|drawn?|paint\w*|statues?|masks?|headdress|face|foot|feet|leg|eyes?|hair|beard|teeth|fangs|goggles|colou?rs?|hold\w*|carr(y|ies)|weapons?|recogni[sz]e)\b/;
 
@@ -47,11 +54,21 @@ export function toneOf({ heading, text }: BookPassage): Tone {
 const GENTLE_WEIGHTS: Record<Tone, number> = { gentle: 1, sacrifice: 0.85, graphic: 0 };
 const COSTUME_WEIGHT = 0.6;
 
+export function soundsDesperate(question: string): boolean {
+  return DESPAIR.test(plainText(question));
+}
+
+function asksAboutSacrifice(question: string, namesGod: boolean): boolean {
+  if (OF_ONESELF.test(question)) return false;
+  if (ASKS_ABOUT_SACRIFICE.test(question)) return true;
+  return MAY_ASK_ABOUT_SACRIFICE.test(question) && (namesGod || OF_THE_AZTECS.test(question));
+}
+
 /** What a passage's score is multiplied by, for a question given as plain text. */
-export function suitability(question: string): (passage: BookEntry) => number {
-  const isGentle = !ASKS_ABOUT_VIOLENCE.test(question);
+export function suitability(question: string, namesGod: boolean): (passage: BookEntry) => number {
+  const isGentle = !asksAboutSacrifice(question, namesGod);
   // A list says what a god wears, and never why.
-  const wantsCostume = ASKS_ABOUT_LOOKS.test(question) && !/\bwhy\b/.test(question);
+  const wantsCostume = namesGod && ASKS_ABOUT_LOOKS.test(question) && !/\bwhy\b/.test(question);
   return ({ tone, heading }) =>
     (isGentle ? GENTLE_WEIGHTS[tone] : 1) *
     (!wantsCostume && COSTUME_HEADING.test(heading) ? COSTUME_WEIGHT : 1);

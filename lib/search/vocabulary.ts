@@ -2,7 +2,7 @@
 import { pairsIn, termOf, termsOf, wordsOf } from './terms';
 import lists from './vocabulary.json';
 
-/** From a word or phrase, as terms joined by spaces, to the terms of the index that may answer it. */
+/** From a word or phrase, as terms joined by spaces, to terms of the index. */
 export type Vocabulary = Map<string, string[]>;
 
 export const LONGEST_PHRASE = 4;
@@ -12,17 +12,25 @@ function indexTerms(phrase: string): string[] {
   return terms.length > 1 ? pairsIn(terms) : terms;
 }
 
-/** Words that are `alike` stand for each other. An `everyday` entry leads one way only. */
-export function openVocabulary(): Vocabulary {
+function vocabularyOf(entries: [typed: string, written: string][]): Vocabulary {
   const vocabulary: Vocabulary = new Map();
-  function add(typed: string, written: string) {
+  for (const [typed, written] of entries) {
     const terms = written.split(', ').flatMap(indexTerms);
     for (const phrase of typed.split(', ')) {
       const key = wordsOf(phrase).map(termOf).join(' ');
       vocabulary.set(key, [...new Set([...(vocabulary.get(key) ?? []), ...terms])]);
     }
   }
-  for (const group of lists.alike) add(group, group);
-  for (const [typed, written] of Object.entries(lists.everyday)) add(typed, written);
   return vocabulary;
+}
+
+/** Words that are `alike` stand for each other. An `everyday` entry leads one way only. */
+export function openVocabulary(): Vocabulary {
+  const alike = lists.alike.map((group): [string, string] => [group, group]);
+  return vocabularyOf([...alike, ...Object.entries(lists.everyday)]);
+}
+
+/** From a thing, such as rain, to the names of its gods. */
+export function openGods(): Vocabulary {
+  return vocabularyOf(Object.entries(lists.gods));
 }
