@@ -16,7 +16,7 @@ const BOOK_WORDS: Record<Facet, string> = {
 };
 
 /** The app knows the patron, the direction and the name, so it can search for the answer itself. */
-function answerTerms(subject: Subject, facet: Facet): string[] {
+export function answerTerms(subject: Subject, facet: Facet): string[] {
   if (facet === 'patron') return patronTerms(subject);
   if (subject.kind === 'number' && facet === 'name') {
     const [numeral] = dayNumber(subject.number).nahuatl.split(' ');
@@ -49,11 +49,20 @@ export function calendarConcepts(subjects: Subject[], facet: Facet, weight: numb
   const ofSubjects = subjects.flatMap((subject) => {
     const share = weight * shareOf(subject, subjects, facet);
     return [
-      anyOf([subjectTag(subject, 'named')], share),
+      anyOf([subjectTag(subject, 'named'), subjectTag(subject, 'note')], share),
       anyOf([subjectTag(subject, facet)], share),
       anyOf([subjectTag(subject, 'cited')], share * (facet === 'meaning' ? 1 : 0.5)),
       supportedBy(answerTerms(subject, facet), share * (facet === 'name' ? 1.5 : 0.5)),
     ];
   });
-  return [...ofSubjects, supportedBy(termsOf(BOOK_WORDS[facet]), weight)];
+  // Someone who names a sign and asks what it means may want no more than its translation.
+  const translations =
+    facet === 'meaning' && subjects.every(({ kind }) => kind === 'sign')
+      ? subjects.flatMap((subject) => answerTerms(subject, 'name'))
+      : [];
+  return [
+    ...ofSubjects,
+    supportedBy(translations, weight),
+    supportedBy(termsOf(BOOK_WORDS[facet]), weight),
+  ];
 }

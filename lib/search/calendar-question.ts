@@ -9,14 +9,18 @@ import { trecenaSubject, type Subject } from './subject';
 import { plainOf, type Word } from './terms';
 
 const TODAY =
-  /\b(todays?|tonights?|hoy|(this|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|are we in|we (re|are) in|were in now|right now|(what|whose) day is (it|this))\b/;
+  /\b(todays?|tonights?|hoy|(this|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|(sign|energy|meaning|theme) of the day$|the day s|are we in|we (re|are) in|were in now|right now|(what|whose) day is (it|this))\b/;
 const NOWADAYS = /\b(still|anymore|modern|survives?d?)\b/;
 const BIRTH =
-  /\b(my (\w+ ){0,2}(signs?|daysign|numbers?|day|birth\w*|bday|trecena|week|patron|god|goddess|deity|pair|direction|horoscope|personality|chart|symbol)|my animal|i was born|was i born|about me|(sign|animal|number) am i|(rules|protects|over) me|mine|mi (signo|numero|dia|trecena|dios)|naci)\b/;
+  /\b(my (\w+ ){0,2}(signs?|daysign|numbers?|days?|birth\w*|bday|trecena|week|patron|god|goddess|deity|pair|direction|horoscope|personality|chart|symbol)|my animal|i was born|was i born|about me|(sign|animal|number) am i|(rules|protects|over) me|mine|mi (signo|numero|dia|trecena|dios)|naci)\b/;
 const TRECENA = /\b(trecenas?|weeks?|13 days?|period|semana)\b/;
-const NUMBER = /\b(numbers?|numeral|numero|tone|lord of the day|day lord)\b/;
+const NUMBER =
+  /\b(numbers?|numeral|numero|tone|the \d+ (in|before|means?)|lord of the day|day lord)\b/;
+const SIGN_TOO = /\b(sign and|and (\w+ )?sign)\b/;
+const COUNTS_THINGS = /\b(\d+ (\w+ )?(days|signs|gods|directions|numbers)|(?<!number )one)\b/;
 /** These have cycles of their own, which a pair does not tell. */
-const OTHER_CYCLES = /\b(night (lords?|gods?)|of the night|years?|months?|veintenas?)\b/;
+const OTHER_CYCLES =
+  /\b(night (lords?|gods?)|of the night|(this|the|what|which|birth|aztec) (year|month|veintena)|year (bearer|sign))\b/;
 /** Next to these, "deer" or "water" is the sign and not the thing. */
 const BEFORE_A_SIGN =
   /\b((sign|signo|day|dia|trecena|under)( is)?( of| de| del)?( the| la| an?)?|(i m|i am|im) an?)$/;
@@ -29,7 +33,7 @@ const OF_THE_PAST = /\b(did|aztecs|them|they)\b/;
 const ASKS_WHO = /^who(s| s| is| was) \w+$/;
 /** The words that do the pointing. They say nothing more once the subject is known. */
 const POINTER =
-  /^(todays?|tonights?|hoy|current|present|right|morning|days?|dia|date|daysign|signs?|signo|birth\w*|bday|born|naci|trecenas?|weeks?|semana|period|13|numbers?|numeral|numero|tone|horoscope|chart|mine|tomorrows?|yesterdays?)$/;
+  /^(todays?|tonights?|hoy|current|present|right|morning|days?|dia|date|daysign|signs?|signo|birth\w*|bday|born|naci|trecenas?|weeks?|semana|period|\d\d?|numbers?|numeral|numero|tone|horoscope|chart|mine|tomorrows?|yesterdays?)$/;
 
 const MAX_SIGNS = 2;
 
@@ -49,7 +53,7 @@ export interface CalendarQuestion {
 export function partsOf(pair: Pair, plain: string): Subject[] {
   const { number, signIndex } = pair;
   if (TRECENA.test(plain)) return [trecenaSubject(pair)];
-  if (NUMBER.test(plain) && !/\bsign\b/.test(plain)) return [{ kind: 'number', number }];
+  if (NUMBER.test(plain) && !SIGN_TOO.test(plain)) return [{ kind: 'number', number }];
   return [
     { kind: 'sign', signIndex },
     { kind: 'day', number, signIndex },
@@ -77,27 +81,24 @@ export function saysNothingElse({ typed }: Word): boolean {
 }
 
 function isSign({ isNahuatl, number, at }: SignMention, words: Word[]): boolean {
-  return (
-    isNahuatl ||
-    number !== null ||
-    BEFORE_A_SIGN.test(plainOf(words.slice(0, at))) ||
-    AFTER_A_SIGN.test(words[at + 1]?.typed ?? '') ||
-    (SIGN_TALK.test(plainOf(words)) &&
-      !OF_THE_PAST.test(plainOf(words)) &&
-      words.every((word, other) => other === at || saysNothingElse(word)))
-  );
+  const before = plainOf(words.slice(0, at));
+  const after = words[at + 1]?.typed ?? '';
+  if (isNahuatl || number !== null) return true;
+  if (BEFORE_A_SIGN.test(before) || AFTER_A_SIGN.test(after)) return true;
+  if (/^god(dess)?$/.test(after) || /\bgod(dess)? of( the)?$/.test(before)) return false;
+
+  const plain = plainOf(words);
+  const standsAlone = words.every((word, other) => other === at || saysNothingElse(word));
+  return standsAlone && SIGN_TALK.test(plain) && !OF_THE_PAST.test(plain);
 }
 
 /** A number counts where it stands alone, as in "is 7 lucky", and not in "the 9 night lords". */
 function namedNumber(words: Word[], dayNames: DayNames): CalendarQuestion | null {
-  const plain = plainOf(words);
   const numerals = words.filter(({ typed }) => dayNames.numberOf(typed) !== null);
   const rest = words.filter((word) => !numerals.includes(word));
   const number = dayNames.numberOf(numerals.at(-1)?.typed);
-  const countsThings = /\b(\d+ (\w+ )?(days|signs|gods|directions|numbers)|(?<!number )one)\b/.test(
-    plain,
-  );
-  if (number === null || countsThings || !rest.every(saysNothingElse)) return null;
+  const standsAlone = !COUNTS_THINGS.test(plainOf(words)) && rest.every(saysNothingElse);
+  if (number === null || !standsAlone) return null;
   return {
     subjects: [{ kind: 'number', number }],
     rest: rest.filter(({ typed }) => !POINTER.test(typed)),

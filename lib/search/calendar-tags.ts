@@ -12,7 +12,8 @@ const SAYS_MEANING =
 const SAYS_LUCK =
   /(lucky|fortunate|favou?r(able|ed|ite)|liked|preferred|auspicious|propitious|\bomen|augury|\bborn\b)/;
 const SAYS_RULE = /\b(rule[rsd]?|presid\w+|patron\w*|lord|regent)\b/;
-const NAMES_NUMBER = /\b(?:number|numeral|containing a) (\d+)\b|\b(\d+) (?:was|is) a number\b/g;
+const NAMES_NUMBER =
+  /\b(?:number|numeral|containing a) (\d+)\b(?! hundred)|\b(\d+) (?:was|is) a number\b/g;
 /** The commentaries on the codices speak so of a god's trecena, and never name it. */
 const THESE_THIRTEEN = /\b(these|those) 13 (days|signs)\b/;
 const TABLE_ROW_WORDS = 7;

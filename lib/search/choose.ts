@@ -1,6 +1,7 @@
 /** Fills the four places from the scored passages and notes. */
 import { MAX_PASSAGES } from '../ask/protocol';
 import { itemAt } from '../item-at';
+import type { Concept } from './concepts';
 import type { BookEntry, Corpus, NoteEntry } from './corpus';
 import type { Query } from './query';
 import { scoreTexts } from './score';
@@ -16,39 +17,52 @@ interface Scored<Entry> {
   score: number;
 }
 
-function best<Entry>(scored: Scored<Entry>[], count: number): Scored<Entry>[] {
+function best<Entry>(scored: Scored<Entry>[]): Scored<Entry>[] {
   return scored
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
-    .slice(0, count);
+    .slice(0, MAX_PASSAGES);
+}
+
+function firstOf<Entry>(entries: Entry[], count: number): Entry[] {
+  return [...new Set(entries)].slice(0, count);
+}
+
+function noteAt(id: number, { notes, passages }: Corpus): NoteEntry {
+  return itemAt(notes, id - passages.length);
+}
+
+function rank(concepts: Concept[], { suits }: Query, corpus: Corpus, index: SearchIndex) {
+  const passages: Scored<BookEntry>[] = [];
+  const notes: Scored<NoteEntry>[] = [];
+  scoreTexts(concepts, index).forEach((score, id) => {
+    const entry = corpus.passages[id];
+    if (entry) passages.push({ entry, score: score * suits(entry) });
+    else notes.push({ entry: noteAt(id, corpus), score });
+  });
+  const bestPassages = best(passages);
+  const bar = NOTE_BAR * (bestPassages[0]?.score ?? 0);
+  return {
+    passages: bestPassages.map(({ entry }) => entry),
+    notes: best(notes)
+      .filter(({ score }) => score >= bar)
+      .map(({ entry }) => entry),
+  };
 }
 
 export function choose(query: Query, corpus: Corpus, index: SearchIndex) {
-  const noteAt = (id: number) => itemAt(corpus.notes, id - corpus.passages.length);
-  const scoredPassages: Scored<BookEntry>[] = [];
-  const scoredNotes: Scored<NoteEntry>[] = [];
-  scoreTexts(query.concepts, index).forEach((score, id) => {
-    const entry = corpus.passages[id];
-    if (entry) scoredPassages.push({ entry, score: score * query.suits(entry) });
-    else scoredNotes.push({ entry: noteAt(id), score });
-  });
-  const passages = best(scoredPassages, MAX_PASSAGES);
-
-  const hasBooks = corpus.passages.length > 0;
+  const ranked = rank(query.concepts, query, corpus, index);
   const ofSubjects = query.noted
     .flatMap((subject) => index.find(subjectTag(subject, 'note'), () => true).hits)
-    .map(({ id }) => noteAt(id));
+    .map(({ id }) => noteAt(id, corpus));
+  if (corpus.passages.length === 0) {
+    return { notes: firstOf([...ofSubjects, ...ranked.notes], MAX_PASSAGES), passages: [] };
+  }
+
   // A sign's note names many gods in passing, and the books say more of each.
-  const eligible = scoredNotes.filter(({ entry }) => entry.isTopic || !hasBooks);
-  const onTopic = best(eligible, hasBooks ? 1 : MAX_PASSAGES)
-    .filter(({ score }) => score >= NOTE_BAR * (passages[0]?.score ?? 0))
-    .map(({ entry }) => entry);
-  const notes = [...new Set([...ofSubjects, ...onTopic])].slice(
-    0,
-    hasBooks ? MAX_NOTES_BESIDE_BOOKS : MAX_PASSAGES,
-  );
-  return {
-    notes,
-    passages: passages.slice(0, MAX_PASSAGES - notes.length).map(({ entry }) => entry),
-  };
+  const onTopic = ranked.notes.filter(({ isTopic }) => isTopic).slice(0, 1);
+  const notes = firstOf([...ofSubjects, ...onTopic], MAX_NOTES_BESIDE_BOOKS);
+  const reserved = rank(query.reserved, query, corpus, index).passages.slice(0, 1);
+  const passages = [...ranked.passages.slice(0, 1), ...reserved, ...ranked.passages];
+  return { notes, passages: firstOf(passages, MAX_PASSAGES - notes.length) };
 }

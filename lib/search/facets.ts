@@ -18,7 +18,7 @@ const FACET_WORDS: readonly [Facet, RegExp][] = [
   ],
   [
     'meaning',
-    /^(means?|meaning|signifi\w+|symbol\w*|represents?|stands?|vibes?|energy|mood|theme|special|important|personality|character|traits?|strengths?|weakness(es)?|person|people|message|lesson|reflect|focus|expect|store|advice|reading|deal|associated)$/,
+    /^(means?|meaning|signifi\w+|symbol\w*|represents?|stands?|vibes?|energy|mood|theme|special|important|personality|character|traits?|strengths?|weakness(es)?|person|people|message|lesson|reflect|focus|expect|store|advice|reading|forecast|essence|sum|summary|deal|associated)$/,
   ],
   ['name', /^(name|called|word|nahuatl|english|translat\w+|pronounce|animal)$/],
 ];

@@ -1,5 +1,6 @@
 import { NUMBER_COUNT, SIGN_COUNT } from '../calendar/pair';
 import { guideNotes, noteText, numberNote, signNote, type GuideNote } from '../content/guide';
+import { answerTerms } from './calendar-concepts';
 import { calendarTags, claimTags } from './calendar-tags';
 import { citationsOf } from './citations';
 import type { BookPassage, Corpus, NoteEntry } from './corpus';
@@ -71,7 +72,8 @@ export function makeCorpus(passages: BookPassage[]): Corpus {
       : termsOf(note.title).map(definitionTag),
   }));
 
-  const wanted = new Set([...openVocabulary().values()].flat());
+  const translations = [...subjects.values()].flat().map((subject) => answerTerms(subject, 'name'));
+  const wanted = new Set([...openVocabulary().values(), ...translations].flat());
   const entries = passages.map((passage) => ({ ...passage, tone: toneOf(passage) }));
   return {
     passages: entries,

@@ -3,7 +3,6 @@ import { calendarConcepts, patronConcepts } from './calendar-concepts';
 import { saysNothingElse } from './calendar-question';
 import {
   anyOf,
-  conceptsOf,
   isMajor,
   pairConcepts,
   supportedBy,
@@ -22,6 +21,8 @@ import { suitability } from './tone';
 
 export interface Query {
   concepts: Concept[];
+  /** A second search, whose best passage is sure of a place. */
+  reserved: Concept[];
   /** The subjects whose notes come first, whatever they score. */
   noted: Subject[];
   /** What a passage's score is multiplied by. */
@@ -39,25 +40,25 @@ const ASKS_FOR_A_GOD = /\b(god|goddess|deity|patron|dios|diosa|pray|worship)\b/;
 const ASKS_WHO =
   /^(god|goddess|deiti|dio|diosa|mean|import|role|domain|famou|associ|repres|symbol|rule)$/;
 
-function aboutCalendar({ subjects, rest }: Reading, lexicon: Lexicon): Omit<Query, 'suits'> {
+function aboutCalendar({ subjects, rest, concepts }: Reading): Omit<Query, 'suits'> {
   const facet = facetAsked(rest.map(({ typed }) => typed));
-  const others = rest.filter((word) => !saysNothingElse(word)).map(({ term }) => term);
-  const own =
-    others.length === 0
-      ? []
-      : conceptsOf(rest, lexicon).filter(({ term }) => term === null || others.includes(term));
-  const asked = facet === 'patron' && own.length > 0 ? [...patronConcepts(subjects), ...own] : own;
-
+  const ofSubjects = calendarConcepts(subjects, facet, 1);
   const signs = subjects.filter(({ kind }) => kind === 'sign');
-  const isOfWholeDay =
-    signs.length === 1 && own.length === 0 && (facet === 'meaning' || facet === 'luck');
+  const foremost = signs.length > 0 ? signs : subjects;
+
+  const others = rest.filter((word) => !saysNothingElse(word)).map(({ term }) => term);
+  if (others.length === 0) {
+    const isOfWholeDay = signs.length === 1 && (facet === 'meaning' || facet === 'luck');
+    return { concepts: ofSubjects, reserved: [], noted: isOfWholeDay ? subjects : foremost };
+  }
+
+  const own = concepts.filter(({ term }) => term === null || others.includes(term));
+  const asked = facet === 'patron' ? [...patronConcepts(subjects), ...own] : own;
+  const background = calendarConcepts(subjects, facet, BACKGROUND_WEIGHT);
   return {
-    concepts: [
-      ...asked,
-      ...pairConcepts(asked),
-      ...calendarConcepts(subjects, facet, own.length > 0 ? BACKGROUND_WEIGHT : 1),
-    ],
-    noted: signs.length === 0 || isOfWholeDay ? subjects : signs,
+    concepts: [...asked, ...pairConcepts(asked), ...background],
+    reserved: ofSubjects,
+    noted: foremost,
   };
 }
 
@@ -75,10 +76,10 @@ function officesOf(names: Concept[], { gods }: Lexicon): string[] {
     .map(([office]) => office);
 }
 
-/** A reason is given in other words than the thing itself, which the vocabulary lists under "why". */
-function reasonsFor({ plain, rest }: Reading, { vocabulary }: Lexicon): string[] {
+/** A reason is given in other words than the thing itself. */
+function reasonsFor({ plain, rest }: Reading, { reasons }: Lexicon): string[] {
   if (!ASKS_WHY.test(plain)) return [];
-  return rest.flatMap(({ term }) => vocabulary.get(`why ${term}`) ?? []);
+  return rest.flatMap(({ term }) => reasons.get(term) ?? []);
 }
 
 function aboutAnything(reading: Reading, lexicon: Lexicon): Concept[] {
@@ -94,7 +95,7 @@ function aboutAnything(reading: Reading, lexicon: Lexicon): Concept[] {
   const asked = concepts.filter(
     (concept) => isMajor(concept) && !ASKS_WHO.test(concept.term ?? ''),
   );
-  const wantsDefinition = asked.length === 1 || asked.length === names.length;
+  const wantsDefinition = asked.length === 1 || asked.length === names.length || gods.length > 0;
   if (!wantsDefinition) return stated;
   const toDefine = [...asked.map(termsOfConcept), gods];
   return [
@@ -110,6 +111,6 @@ export function readQuery(inquiry: Inquiry, lexicon: Lexicon): Query {
   const reading =
     previous === null ? alone : followUp(alone, readQuestion(previous, inquiry, lexicon), lexicon);
   const suits = suitability(reading.plain, reading.names.length > 0);
-  if (reading.subjects.length > 0) return { ...aboutCalendar(reading, lexicon), suits };
-  return { concepts: aboutAnything(reading, lexicon), noted: [], suits };
+  if (reading.subjects.length > 0) return { ...aboutCalendar(reading), suits };
+  return { concepts: aboutAnything(reading, lexicon), reserved: [], noted: [], suits };
 }

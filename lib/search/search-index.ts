@@ -32,7 +32,7 @@ const OPTIONS: Options = {
 
 const IN_WORDS: SearchOptions = {
   fields: ['heading', 'text'],
-  boost: { heading: 0.8 },
+  boost: { heading: 0.6 },
   bm25: { k: 1.2, b: 0.4, d: 0.5 },
 };
 /** A table has a tag for every row, and is no weaker for it, so length does not count here. */
@@ -67,13 +67,14 @@ export function buildIndex(texts: IndexedText[], wanted: Set<string>): MiniSearc
   return index;
 }
 
+/** A boost of 0 skips a text before it is scored, which is much faster than a `filter` after. */
 export function openIndex(json: string): SearchIndex {
   const index = MiniSearch.loadJSON(json, OPTIONS);
   return {
     size: index.documentCount,
     find(term, isCandidate) {
       const matching = new Set<number>();
-      // A boost of 0 skips a text before it is scored, where `filter` would drop it afterwards.
+
       function boostDocument(id: number) {
         matching.add(id);
         return isCandidate(id) ? 1 : 0;
@@ -86,11 +87,11 @@ export function openIndex(json: string): SearchIndex {
     },
     near(term, fuzzy) {
       const counts = new Map<string, number>();
-      for (const found of index
-        .search(term, { fields: ['text'], fuzzy })
-        .flatMap((hit) => hit.terms)) {
+      function boostDocument(_id: number, found: string) {
         counts.set(found, (counts.get(found) ?? 0) + 1);
+        return 0;
       }
+      index.search(term, { ...IN_WORDS, fuzzy, boostDocument });
       return [...counts].sort(([, a], [, b]) => b - a).map(([found]) => found);
     },
   };

@@ -51,7 +51,13 @@ export function respelt(word: string): string {
 }
 
 export function termOf(word: string): string {
-  return respelt(stemmer(word));
+  // The stemmer knows only regular plurals.
+  const singular = word
+    .replace(/(wi|kni)ves$/, '$1fe')
+    .replace(/^(wo|fisher|crafts)?men$/, '$1man')
+    .replace(/^children$/, 'child')
+    .replace(/^feet$/, 'foot');
+  return respelt(stemmer(singular));
 }
 
 export interface Word {

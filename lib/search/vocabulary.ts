@@ -34,3 +34,8 @@ export function openVocabulary(): Vocabulary {
 export function openGods(): Vocabulary {
   return vocabularyOf(Object.entries(lists.gods));
 }
+
+/** From a thing to the words in which the books say why it was so. */
+export function openReasons(): Vocabulary {
+  return vocabularyOf(Object.entries(lists.reasons));
+}
