@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../services';
 import { createStores, type Stores } from './create-stores';
+import { followChanges } from './follow-changes';
 
 interface AppState {
   /** Null until the first launch has read what Today needs. */
@@ -10,18 +11,6 @@ interface AppState {
   launch(): Promise<Stores>;
   /** Resolves to whether everything was deleted. */
   deleteAllData(): Promise<boolean>;
-}
-
-function followServices({ billing, connectivity }: Services, stores: Stores, closed: AbortSignal) {
-  const { subscription, connection } = stores;
-  const stopBilling = billing.onChange(() => void subscription.getState().check());
-  const stopConnectivity = connectivity.onChange((online) => {
-    const cameBack = online && !connection.getState().online;
-    connection.setState({ online });
-    if (cameBack) void subscription.getState().check();
-  });
-  closed.addEventListener('abort', stopBilling);
-  closed.addEventListener('abort', stopConnectivity);
 }
 
 /**
@@ -37,9 +26,10 @@ export function createAppStore(services: Services) {
     async launch() {
       run.abort();
       run = new AbortController();
-      const stores = createStores(services, run.signal);
-      followServices(services, stores, run.signal);
+      const closed = run.signal;
+      const stores = createStores(services, closed);
       await stores.loadForToday();
+      followChanges(services, stores, closed);
       set({ stores });
       void stores.refresh();
       return stores;

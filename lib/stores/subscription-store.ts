@@ -40,6 +40,7 @@ export function createSubscriptionStore({ billing, database, day, profile }: Dep
         cache: get().cache,
       });
       set({ answer, cache });
+      if (cache === null) return answer;
       try {
         await database.update(entitlementSlot, () => cache);
         set({ cacheFailed: false });

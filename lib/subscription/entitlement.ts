@@ -9,7 +9,7 @@ const GRACE_HOURS = 72;
 
 export const entitlementCacheSchema = z.object({
   status: z.enum(['trial', 'active', 'expired']),
-  trialEndsAt: instantSchema.nullable(),
+  trialEndsAt: instantSchema,
   expiresAt: instantSchema.nullable(),
   /** When the store last answered; null if it never has. */
   checkedAt: instantSchema.nullable(),
@@ -19,7 +19,7 @@ export type EntitlementCache = z.infer<typeof entitlementCacheSchema>;
 
 export interface EntitlementFacts {
   now: Date;
-  /** Null if the profile cannot be read. */
+  /** Null before onboarding, and if the profile cannot be read. */
   firstLaunchAt: string | null;
   /** Null until the store has answered or failed to. */
   answer: StoreAnswer | null;
@@ -66,14 +66,20 @@ export function decideEntitlement(facts: EntitlementFacts): Entitlement {
   return answer === null ? { status: 'checking' } : { status: 'expired' };
 }
 
-/** What to remember of a check. One that failed can end the trial, but never moves `checkedAt`. */
+/**
+ * What to remember of a check: nothing before the trial has begun. A check that failed can note
+ * the end of the trial, but never moves `checkedAt`.
+ */
 export function cacheAfterCheck(
   facts: EntitlementFacts & { answer: StoreAnswer },
-): EntitlementCache {
+): EntitlementCache | null {
   const { answer, cache, now } = facts;
+  const trialEnd = trialEndsAt(facts);
+  if (trialEnd === null) return null;
+
   const unsubscribed: EntitlementCache = {
     status: trialDaysLeft(facts) > 0 ? 'trial' : 'expired',
-    trialEndsAt: trialEndsAt(facts),
+    trialEndsAt: trialEnd,
     expiresAt: null,
     checkedAt: now.toISOString(),
   };
