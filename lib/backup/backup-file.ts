@@ -73,7 +73,7 @@ export function readBackup(fileText: string): { status: 'valid'; backup: Backup 
   if (!header.success) return { status: 'not-a-backup' };
   if (header.data.format > BACKUP_FORMAT) return { status: 'newer-format' };
 
-  const parsed = backupSchema.safeParse(json);
+  const parsed = z.compile(backupSchema).safeParse(json);
   if (!parsed.success) {
     return { status: 'damaged', where: `a bad value at ${parsed.error.issues[0]?.path.join('.')}` };
   }

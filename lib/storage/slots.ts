@@ -11,7 +11,9 @@ import type { Database, Slot } from './database';
 const PRACTICE = 'practice/';
 const CONVERSATION = 'conversation/';
 
-const practiceYearSchema = z.array(practiceEntrySchema);
+// Compiled, because Star and an export validate a lifetime of these at once.
+const practiceYearSchema = z.compile(z.array(practiceEntrySchema));
+const storedConversationSchema = z.compile(conversationSchema);
 
 export const profileSlot: Slot<Profile> = { key: 'profile', schema: profileSchema };
 
@@ -34,7 +36,7 @@ export function conversationIdIn(key: string): string {
 }
 
 export function conversationSlot(key: string): Slot<Conversation> {
-  return { key, schema: conversationSchema };
+  return { key, schema: storedConversationSchema };
 }
 
 export function passageSlot(id: string): Slot<Passage> {
