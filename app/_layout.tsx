@@ -24,7 +24,7 @@ const TITLES = {
   'sign/[signIndex]': 'Day sign',
   'guide/index': 'The guide',
   'guide/[id]': 'The guide',
-  'source/[book]/[page]': 'Source',
+  'source/[pages]': 'From the books',
   subscribe: 'Monthly plan',
   about: 'About',
   privacy: 'Privacy policy',

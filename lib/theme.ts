@@ -9,6 +9,8 @@ export const AMATE = {
   ochre: '#C98A1B',
   /** The ground of Citlali's own notes, and of the dial's ring of numbers. */
   tint: '#F1E1BC',
+  /** The ground of a notice that something went wrong. */
+  blush: '#F4D9C8',
   /** The firm line round panels and controls. */
   outline: '#221A14',
   /** The faint line between rows. */
@@ -26,6 +28,7 @@ export const OBSIDIAN: Colors = {
   turquoise: '#5CC8BF',
   ochre: '#E5B04A',
   tint: '#33291C',
+  blush: '#3B211B',
   outline: '#85755F',
   rule: '#3A312A',
 };

@@ -1,6 +1,5 @@
-import { router, useScrollToTop } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BirthSignRow } from '../../components/birth/birth-sign-row';
@@ -8,6 +7,7 @@ import { ProfileNotice } from '../../components/birth/profile-notice';
 import { DayInDepth } from '../../components/day/day-in-depth';
 import { PairReading } from '../../components/day/pair-reading';
 import { Dial } from '../../components/dial/dial';
+import { DialBackdrop } from '../../components/dial/dial-backdrop';
 import { CorrelationLink } from '../../components/sources/correlation-link';
 import { DateBar } from '../../components/today/date-bar';
 import { DayStepper } from '../../components/today/day-stepper';
@@ -19,14 +19,13 @@ import { useApp, useStores } from '../../hooks/app-context';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useAskAbout } from '../../hooks/use-ask-about';
 import { useBirthPair } from '../../hooks/use-profile';
+import { useScrollToDial } from '../../hooks/use-scroll-to-dial';
 import { useToday } from '../../hooks/use-today';
 import { ABOUT_TODAY } from '../../lib/ask/suggestions';
 import { pairForDate } from '../../lib/calendar/count';
 import { formatDate } from '../../lib/calendar/format';
 import { pairName } from '../../lib/content/sign-names';
 import { SPACE } from '../../lib/theme';
-
-const WIDEST_DIAL = 460;
 
 export default function TodayScreen() {
   const { tick } = useApp().services;
@@ -38,13 +37,7 @@ export default function TodayScreen() {
   const isToday = date === today;
   const isBirthPair = useBirthPair()?.countDay === pair.countDay;
   const askAbout = useAskAbout();
-  const dialSize = Math.min(useWindowDimensions().width - 2 * SPACE.md, WIDEST_DIAL);
-
-  const page = useRef<ScrollView>(null);
-  useScrollToTop(page);
-  useEffect(() => {
-    page.current?.scrollTo({ y: 0, animated: false });
-  }, [date]);
+  const page = useScrollToDial(date);
   useAnnouncement(`${formatDate(date)}: ${pairName(pair)}`);
 
   function step(days: number) {
@@ -57,7 +50,9 @@ export default function TodayScreen() {
       <ProfileNotice />
       <View style={styles.aboveTheFold}>
         <DateBar date={date} isToday={isToday} />
-        <Dial pair={pair} size={dialSize} onStep={step} />
+        <DialBackdrop>
+          <Dial pair={pair} onStep={step} />
+        </DialBackdrop>
         <DayStepper date={date} onStep={step} />
         {isBirthPair && (
           <Text variant="overline" color="cochineal" centred>

@@ -21,7 +21,7 @@ export function Composer({ waiting, onSend }: { waiting: boolean; onSend(text: s
   const tooLong = length > MAX_QUESTION_CHARACTERS;
 
   return (
-    <View style={styles.composer}>
+    <View style={[styles.composer, { borderColor: colors.rule }]}>
       {tooLong && (
         <FieldError message={`Keep your question to ${MAX_QUESTION_CHARACTERS} characters.`} />
       )}
@@ -54,7 +54,12 @@ export function Composer({ waiting, onSend }: { waiting: boolean; onSend(text: s
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, gap: SPACE.xs },
+  composer: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    gap: SPACE.xs,
+    borderTopWidth: 1,
+  },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   input: { flex: 1, maxHeight: 120 },
   send: { width: 48, height: 48, alignItems: 'center', borderRadius: RADIUS },

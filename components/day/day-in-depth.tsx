@@ -35,6 +35,14 @@ export function DayInDepth({ date, onPickDate }: DayInDepthProps) {
 
   return (
     <>
+      <Section title={`Trecena of ${pairName(trecena.firstDay)}`}>
+        <Text color="muted">
+          A trecena is a run of 13 days. This is number {trecena.ordinal} of the 20.
+        </Text>
+        <TrecenaDays date={date} onPick={onPickDate} />
+        <FactRow label="Patron of the trecena" fact={trecenaPatron(trecena.ordinal)} />
+      </Section>
+
       <Section title={`Day ${positionInCount(pair) + 1} of ${DAYS_IN_COUNT}`}>
         <FactRow label="In Nahuatl" fact={fullName} />
         <FactRow label="Patron of the sign" fact={sign.patron} />
@@ -45,14 +53,6 @@ export function DayInDepth({ date, onPickDate }: DayInDepthProps) {
           fact={nightLord(nightLordForDate(date))}
           note="We count the nine lords from 1 Cipactli. Scholars use other schemes too."
         />
-      </Section>
-
-      <Section title={`Trecena of ${pairName(trecena.firstDay)}`}>
-        <Text color="muted">
-          A trecena is a run of 13 days. This is number {trecena.ordinal} of the 20.
-        </Text>
-        <TrecenaDays date={date} onPick={onPickDate} />
-        <FactRow label="Patron of the trecena" fact={trecenaPatron(trecena.ordinal)} />
       </Section>
 
       <Section title="The solar year">

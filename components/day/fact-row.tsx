@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Fact } from '../../lib/content/fact';
-import { PageLinks } from '../sources/page-links';
+import { CitationLink } from '../sources/citation-link';
 import { useRuleStyle } from '../ui/row';
 import { Text } from '../ui/text';
 
@@ -31,7 +31,7 @@ export function FactRow({ label, fact, note }: FactRowProps) {
           </Text>
         )}
       </View>
-      <PageLinks pages={fact.sources} />
+      <CitationLink pages={fact.sources} />
     </View>
   );
 }

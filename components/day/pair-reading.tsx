@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Pair } from '../../lib/calendar/pair';
 import { dayNumber } from '../../lib/content/numbers';
+import { signName } from '../../lib/content/sign-names';
 import { daySign } from '../../lib/content/signs';
 import { OwnVoice } from '../ui/own-voice';
 import { Text } from '../ui/text';
@@ -12,11 +13,15 @@ export function PairReading({ pair }: { pair: Pair }) {
   return (
     <OwnVoice>
       <View>
-        <Text variant="name">{sign.quality}</Text>
+        <Text variant="name">
+          {signName(pair.signIndex).gloss}: {sign.quality.toLowerCase()}
+        </Text>
         <Text>{sign.meaning}</Text>
       </View>
       <View>
-        <Text variant="name">{number.intensity}</Text>
+        <Text variant="name">
+          {pair.number}: {number.intensity.toLowerCase()}
+        </Text>
         <Text>{number.meaning}</Text>
       </View>
     </OwnVoice>

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import type { Pair } from '../../lib/calendar/pair';
-import { trecenaOf } from '../../lib/calendar/trecena';
 import { pairGloss, pairName } from '../../lib/content/sign-names';
+import { daySign } from '../../lib/content/signs';
 import { Text } from '../ui/text';
 
 export function PairTitle({ pair }: { pair: Pair }) {
@@ -12,7 +12,7 @@ export function PairTitle({ pair }: { pair: Pair }) {
         {pairName(pair)}
       </Text>
       <Text variant="gloss" color="muted" centred>
-        {pairGloss(pair)} · trecena of {pairGloss(trecenaOf(pair).firstDay)}
+        {pairGloss(pair)} · {daySign(pair.signIndex).quality}
       </Text>
     </View>
   );

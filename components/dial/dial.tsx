@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useReducedMotionFade } from '../../hooks/use-dial-motion';
 import type { CountedPair } from '../../lib/calendar/count';
 import { pairGloss, pairName, signName } from '../../lib/content/sign-names';
+import { SPACE } from '../../lib/theme';
 import { Glyph } from '../glyph/glyph';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -14,6 +15,7 @@ import { DIAL_GRID, NUMBER_RING, SIGN_RING } from './geometry';
 import { NumberDots } from './number-dots';
 import { Ring, type CellProps } from './ring';
 
+const WIDEST_DIAL = 460;
 const RING_GLYPH_SIZE = 39;
 const CENTRE_GLYPH_SIZE = 136;
 const SWIPE_DISTANCE = 20;
@@ -44,11 +46,11 @@ function NumberCell({ index }: CellProps) {
 
 interface DialProps {
   pair: CountedPair;
-  size: number;
   onStep(days: number): void;
 }
 
-export function Dial({ pair, size, onStep }: DialProps) {
+export function Dial({ pair, onStep }: DialProps) {
+  const size = Math.min(useWindowDimensions().width - 2 * SPACE.md, WIDEST_DIAL);
   const scale = size / DIAL_GRID;
   const fade = useReducedMotionFade(pair.countDay);
   const swipe = Gesture.Pan()

@@ -9,14 +9,14 @@ import { Glyph } from './glyph';
 
 const SHORT_SCREEN = 700;
 
-/** The twenty signs in red-ruled cells, like a page of a codex. */
-export function SignTable() {
+/** Day signs in red-ruled cells, like a page of a codex. */
+export function SignTable({ count = SIGN_COUNT }: { count?: number }) {
   const colors = useColors();
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const cell = { backgroundColor: colors.surface, paddingVertical: isShort ? SPACE.xs : SPACE.md };
   return (
-    <View accessible role="img" aria-label="The twenty day signs" style={styles.table}>
-      {range(SIGN_COUNT).map((signIndex) => (
+    <View aria-hidden style={styles.table}>
+      {range(count).map((signIndex) => (
         <View key={signIndex} style={[styles.cell, cell]}>
           <Glyph signIndex={signIndex} size={isShort ? 48 : 54} />
         </View>
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   table: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 1.5,
+    gap: 2,
     padding: 3,
     borderRadius: RADIUS,
     backgroundColor: PIGMENTS.red,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { GuideNote } from '../../lib/content/guide';
-import { PageLinks } from '../sources/page-links';
+import { CitationLink } from '../sources/citation-link';
 import { OwnVoice } from '../ui/own-voice';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
@@ -13,7 +13,7 @@ export function NoteBody({ note }: { note: GuideNote }) {
         {note.record.map(({ text, sources }) => (
           <View key={text}>
             <Text>{text}</Text>
-            <PageLinks pages={sources} />
+            <CitationLink pages={sources} />
           </View>
         ))}
       </Section>

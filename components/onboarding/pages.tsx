@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBackup } from '../../hooks/use-backup';
 import type { BirthForm } from '../../hooks/use-birth-form';
+import { BOOKS } from '../../lib/content/books';
 import { SPACE } from '../../lib/theme';
 import { BirthFields } from '../birth/birth-fields';
 import { SignTable } from '../glyph/sign-table';
-import { CorrelationStudies } from '../sources/bibliography';
+import { BookCredit, CorrelationStudies } from '../sources/bibliography';
 import { CorrelationLink } from '../sources/correlation-link';
 import { Loading } from '../ui/loading';
 import { Notice } from '../ui/notice';
@@ -45,13 +46,10 @@ export function CorrelationPage() {
         No sign decides your day. Scholars also disagree on exactly how the count lines up with our
         calendar, so another may show a different sign. We follow Caso and Nicholson.
       </Introduction>
-      <CorrelationLink />
       <Section title="Sources">
-        <Text>
-          We quote Lewis Spence’s The Gods of Mexico (1923) and five other books. On the
-          correlation, see:
-        </Text>
+        <BookCredit book={BOOKS['spence-1923']} />
         <CorrelationStudies />
+        <CorrelationLink />
       </Section>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { BOOKS } from '../../lib/content/books';
+import { BOOKS, type Book } from '../../lib/content/books';
 import { Text } from '../ui/text';
 
 const CORRELATION_STUDIES = [
@@ -26,10 +26,12 @@ function Work({ title, credit }: { title: string; credit: string }) {
   );
 }
 
+export function BookCredit({ book: { title, author, year, edition } }: { book: Book }) {
+  return <Work title={title} credit={`${author}, ${year}. ${edition}`} />;
+}
+
 export function BundledBooks() {
-  return Object.values(BOOKS).map(({ title, author, year, edition }) => (
-    <Work key={title} title={title} credit={`${author}, ${year}. ${edition}`} />
-  ));
+  return Object.values(BOOKS).map((book) => <BookCredit key={book.title} book={book} />);
 }
 
 export function CorrelationStudies() {

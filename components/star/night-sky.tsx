@@ -39,14 +39,14 @@ export function NightSky({ star }: { star: Star }) {
     <>
       <LinearGradient colors={[NIGHT.zenith, NIGHT.horizon]} style={[useCellStyle(), styles.sky]}>
         <View accessible role="img" aria-label={describeStar(star)} style={StyleSheet.absoluteFill}>
-          <StarFigure star={star} onPick={pick} />
+          <StarFigure star={star} />
         </View>
         {ASPECT_IDS.map((aspect) => (
           <Touchable
             key={aspect}
             aria-expanded={aspect === picked}
             onPress={() => pick(aspect)}
-            style={[styles.label, styles[ASPECTS[aspect].direction]]}
+            style={[styles.arm, styles[ASPECTS[aspect].direction]]}
           >
             <Text
               variant="gloss"
@@ -65,13 +65,18 @@ export function NightSky({ star }: { star: Star }) {
 
 const styles = StyleSheet.create({
   sky: { aspectRatio: 1, overflow: 'hidden', alignItems: 'center' },
-  label: { position: 'absolute', paddingHorizontal: SPACE.md },
-  north: { top: 0 },
-  south: { bottom: 0 },
-  // Under their arms, which at full length reach almost to the edge.
-  east: { right: 0, top: '52%' },
-  west: { left: 0, top: '52%' },
-  name: { color: NIGHT.starlight },
+  // Each button covers its arm as well as its name.
+  arm: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: SPACE.sm,
+  },
+  north: { top: 0, height: '44%', justifyContent: 'flex-start' },
+  south: { bottom: 0, height: '44%' },
+  east: { right: 0, top: '42%', width: '44%', height: '22%', alignItems: 'flex-end' },
+  west: { left: 0, top: '42%', width: '44%', height: '22%', alignItems: 'flex-start' },
+  name: { color: NIGHT.starlight, paddingHorizontal: SPACE.xs },
   picked: { textDecorationLine: 'underline' },
   panel: { paddingVertical: SPACE.sm },
 });

@@ -5,6 +5,7 @@ import { openTab } from '../../hooks/open-tab';
 import { useColors } from '../../hooks/use-colors';
 import { useEntitlement } from '../../hooks/use-entitlement';
 import { SPACE } from '../../lib/theme';
+import { SignTable } from '../glyph/sign-table';
 import { Icon, type IconName } from '../ui/icon';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -22,6 +23,7 @@ export function Paywall() {
   const inTrial = useEntitlement().status === 'trial';
   return (
     <Screen>
+      <SignTable count={5} />
       <View style={styles.pitch}>
         <Text variant="display" role="heading">
           Keep your star growing

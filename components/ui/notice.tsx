@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useColors } from '../../hooks/use-colors';
-import { SPACE } from '../../lib/theme';
+import { RADIUS, SPACE } from '../../lib/theme';
 import { Button } from './button';
-import { useCellStyle } from './panel';
 import { Text } from './text';
 
 interface NoticeProps {
@@ -17,7 +16,7 @@ export function Notice({ message, action }: NoticeProps) {
   const colors = useColors();
   useAnnouncement(message);
   return (
-    <View style={[useCellStyle(), styles.notice, { borderColor: colors.cochineal }]}>
+    <View style={[styles.notice, { backgroundColor: colors.blush }]}>
       <Text role="alert">{message}</Text>
       {action && <Button {...action} />}
     </View>
@@ -27,10 +26,12 @@ export function Notice({ message, action }: NoticeProps) {
 export function UnreadableNotice({ what, onRetry }: { what: string; onRetry(): void }) {
   return (
     <Notice
-      message={`Citlali could not read ${what}. It is still on this phone, and nothing will be saved over it.`}
+      message={`Citlali could not read ${what}. Nothing will be saved over it. To go on without it, use Settings to export a backup, delete your data and import the backup.`}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: SPACE.md, gap: SPACE.md } });
+const styles = StyleSheet.create({
+  notice: { padding: SPACE.md, gap: SPACE.md, borderRadius: RADIUS },
+});

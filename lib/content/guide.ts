@@ -4,7 +4,8 @@ import numbers from '../../assets/guide/numbers.json';
 import signs from '../../assets/guide/signs.json';
 import topics from '../../assets/guide/topics.json';
 import { itemAt } from '../item-at';
-import { BOOK_IDS, BOOKS, type PageReference } from './books';
+import type { PageReference } from './books';
+import { citation, pageReferenceSchema } from './citation';
 
 /** A note of the guide. It keeps two voices apart: the books' and Citlali's own. */
 export interface GuideNote {
@@ -17,8 +18,10 @@ export interface GuideNote {
 }
 
 function parseNotes(notes: unknown[]): GuideNote[] {
-  const source = z.object({ book: z.enum(BOOK_IDS), page: z.int().positive() });
-  const claim = z.object({ text: z.string().endsWith('.'), sources: z.array(source).min(1) });
+  const claim = z.object({
+    text: z.string().endsWith('.'),
+    sources: z.array(pageReferenceSchema).min(1),
+  });
   const note = z.object({
     id: z.string(),
     title: z.string(),
@@ -46,20 +49,6 @@ export function topicNotes(): GuideNote[] {
 
 export function noteById(id: string): GuideNote | undefined {
   return guideNotes().find((note) => note.id === id);
-}
-
-/** "Spence 1923, pp. 362, 363; Thomas 1884, p. 50" */
-function citation(sources: PageReference[]): string {
-  const books = [...new Set(sources.map(({ book }) => book))];
-  return books
-    .map((book) => {
-      const pages = sources
-        .filter((source) => source.book === book)
-        .map(({ page }) => page)
-        .sort((a, b) => a - b);
-      return `${BOOKS[book].shortName}, ${pages.length > 1 ? 'pp.' : 'p.'} ${pages.join(', ')}`;
-    })
-    .join('; ');
 }
 
 /** The note as plain text, as it is searched and as the model reads it. */
