@@ -9,13 +9,13 @@ import { trecenaSubject, type Subject } from './subject';
 import { plainOf, type Word } from './terms';
 
 const TODAY =
-  /\b(todays?|tonights?|hoy|(this|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|(sign|energy|meaning|theme) of the day$|the day s|are we in|we (re|are) in|were in now|right now|(what|whose) day is (it|this))\b/;
+  /\b(todays?|tonights?|hoy|(this( an?( \w+)?)?|current|present) (days?|date|sign|number|weeks?|trecena|morning|period|13)|these 13 days|(sign|energy|meaning|theme) of the day$|the day s|are we in|we (re|are) in|were in now|right now|(what|whose) day is (it|this))\b/;
 const NOWADAYS = /\b(still|anymore|modern|survives?d?)\b/;
 const BIRTH =
-  /\b(my (\w+ ){0,2}(signs?|daysign|numbers?|days?|birth\w*|bday|trecena|week|patron|god|goddess|deity|pair|direction|horoscope|personality|chart|symbol)|my animal|i was born|was i born|about me|(sign|animal|number) am i|(rules|protects|over) me|mine|mi (signo|numero|dia|trecena|dios)|naci)\b/;
+  /\b(my (\w+ ){0,2}(signs?|daysign|numbers?|days?|birth\w*|bday|trecena|week|patron|god|goddess|deity|pair|direction|horoscope|personality|chart|symbol)|my animal|i was born|was i born|about me|am i|i belong|(rules|protects|guides|over|after) me|mine|mi (signo|numero|dia|trecena|dios)|naci)\b/;
 const TRECENA = /\b(trecenas?|weeks?|13 days?|period|semana)\b/;
 const NUMBER =
-  /\b(numbers?|numeral|numero|tone|the \d+ (in|before|means?)|lord of the day|day lord)\b/;
+  /\b(numbers?|numeral|numero|tone|the \d+ (in|before|means?)|(is|m|am|s|being) an? \d+$|lord of the day|day lord)\b/;
 const SIGN_TOO = /\b(sign and|and (\w+ )?sign)\b/;
 const COUNTS_THINGS = /\b(\d+ (\w+ )?(days|signs|gods|directions|numbers)|(?<!number )one)\b/;
 /** These have cycles of their own, which a pair does not tell. */

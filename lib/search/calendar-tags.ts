@@ -12,6 +12,8 @@ const SAYS_MEANING =
 const SAYS_LUCK =
   /(lucky|fortunate|favou?r(able|ed|ite)|liked|preferred|auspicious|propitious|\bomen|augury|\bborn\b)/;
 const SAYS_RULE = /\b(rule[rsd]?|presid\w+|patron\w*|lord|regent)\b/;
+/** A claim about a patron or the years, or one that gives a direction and no more. */
+const ASSIGNS = /\b(patron|gives the sign|years?)\b|^(\w+ ){1,5}(east|north|west|south)$/;
 const NAMES_NUMBER =
   /\b(?:number|numeral|containing a) (\d+)\b(?! hundred)|\b(\d+) (?:was|is) a number\b/g;
 /** The commentaries on the codices speak so of a god's trecena, and never name it. */
@@ -106,10 +108,12 @@ export function calendarTags(passage: BookPassage, dayNames: DayNames): string[]
 export function claimTags(claim: string, subjects: Subject[]): string[] {
   const plain = plainText(claim);
   const isOfTrecena = /\b(trecena|13 days)\b/.test(plain);
+  const isOfMeaning = !SAYS_LUCK.test(plain) && !ASSIGNS.test(plain);
   return subjects
     .filter(({ kind }) => kind === 'number' || isOfTrecena === (kind === 'trecena'))
     .flatMap((subject) => [
       subjectTag(subject, 'cited'),
+      ...(subject.kind === 'sign' && isOfMeaning ? [subjectTag(subject, 'meaning')] : []),
       ...(SAYS_LUCK.test(plain) ? [subjectTag(subject, 'luck')] : []),
     ]);
 }

@@ -11,6 +11,7 @@ const SOMETHING = /\b(it|its|them|their|there|that|those|these|this|ones?)\b/;
 /** Here the same words stand for nothing, or for the Aztecs. */
 const EMPTY_PRONOUNS =
   /\b((is|was|are|were) there|there (is|was|are|were|s)|(is|was) it (true|ok|\w+ to|an? \w+ day)|it mean (that|if|when|to)|(true|believe|think|say|heard|read) that|they (\w+ ){1,3}their)\b/g;
+const THIS_SIGN = /\bthis( an?( \w+)?)? (sign|number)\b/;
 const CARRIES_ON = /^(and|but|so|also|then|what about|how about|y)\b|\b(more|else|next)$/;
 const ASKED_ABOUT_SEVERAL = /\b(are|were|list)\b|\babout the \w+( \w+)?s$/;
 
@@ -22,7 +23,9 @@ function leaning({ plain, concepts, names }: Reading, before: Reading): number {
   if (SOMEONE.test(plain)) return 1;
   if (SOMETHING.test(plain.replace(EMPTY_PRONOUNS, ''))) return ideas <= 2 ? 1 : 0.3;
   if (/\bthey\b/.test(plain) && ASKED_ABOUT_SEVERAL.test(before.plain)) return 0.8 / ideas;
-  return CARRIES_ON.test(plain) ? 0.6 : 0;
+  if (CARRIES_ON.test(plain)) return 0.6;
+  // "How long is the journey?" may be about the place just named.
+  return /\bthe\b/.test(plain) && before.names.length > 0 ? 0.3 : 0;
 }
 
 /** "And Tlaloc?" or "what about mine?" asks the same of something else. */
@@ -45,17 +48,22 @@ export function followUp(now: Reading, before: Reading, lexicon: Lexicon): Readi
     const asking = before.rest.filter(({ term }) => !lexicon.names.has(term));
     return withRest(now, [...now.rest, ...asking], lexicon);
   }
+  if (THIS_SIGN.test(now.plain) && before.subjects.length > 0) return ofSameSubjects(now, before);
   const weight = now.subjects.length > 0 ? 0 : leaning(now, before);
   if (weight === 0) return now;
   if (before.subjects.length > 0) return ofSameSubjects(now, before);
 
   const topic = before.names.length > 0 && now.concepts.length > 0 ? before.names : before.concepts;
-  const carried = topic.map((concept) => ({ ...concept, weight: concept.weight * weight }));
+  const carried = topic.map((concept) => ({
+    ...concept,
+    weight: concept.weight * weight,
+    isSupporting: concept.isSupporting || weight < 0.5,
+  }));
   return {
     ...now,
     // Only a sure follow-up to a question about sacrifice is about sacrifice too.
     plain: weight === 1 ? `${now.plain} ${before.plain}` : now.plain,
     concepts: [...carried, ...now.concepts],
-    names: [...before.names, ...now.names],
+    names: weight === 1 ? [...before.names, ...now.names] : now.names,
   };
 }

@@ -11,13 +11,13 @@ import {
 } from './concepts';
 import type { BookEntry } from './corpus';
 import { definitionTag } from './definitions';
-import { facetAsked } from './facets';
+import { facetAsked, type Facet } from './facets';
 import { followUp } from './follow-up';
 import type { Inquiry } from './inquiry';
 import type { Lexicon } from './lexicon';
 import { readQuestion, type Reading } from './reading';
 import type { Subject } from './subject';
-import { suitability } from './tone';
+import { asksAboutLooks, suitability } from './tone';
 
 export interface Query {
   concepts: Concept[];
@@ -40,9 +40,11 @@ const ASKS_FOR_A_GOD = /\b(god|goddess|deity|patron|dios|diosa|pray|worship)\b/;
 const ASKS_WHO =
   /^(god|goddess|deiti|dio|diosa|mean|import|role|domain|famou|associ|repres|symbol|rule)$/;
 
-function aboutCalendar({ subjects, rest, concepts }: Reading): Omit<Query, 'suits'> {
+function aboutCalendar({ plain, subjects, rest, concepts }: Reading): Omit<Query, 'suits'> {
   const facet = facetAsked(rest.map(({ typed }) => typed));
-  const ofSubjects = calendarConcepts(subjects, facet, 1);
+  // The reason for a patron or a direction lies in what the sign means.
+  const facets = new Set<Facet>(ASKS_WHY.test(plain) ? [facet, 'meaning'] : [facet]);
+  const ofSubjects = [...facets].flatMap((each) => calendarConcepts(subjects, each, 1));
   const signs = subjects.filter(({ kind }) => kind === 'sign');
   const foremost = signs.length > 0 ? signs : subjects;
 
@@ -96,7 +98,7 @@ function aboutAnything(reading: Reading, lexicon: Lexicon): Concept[] {
     (concept) => isMajor(concept) && !ASKS_WHO.test(concept.term ?? ''),
   );
   const wantsDefinition = asked.length === 1 || asked.length === names.length || gods.length > 0;
-  if (!wantsDefinition) return stated;
+  if (!wantsDefinition || asksAboutLooks(reading.plain)) return stated;
   const toDefine = [...asked.map(termsOfConcept), gods];
   return [
     ...stated,
@@ -110,7 +112,8 @@ export function readQuery(inquiry: Inquiry, lexicon: Lexicon): Query {
   const alone = readQuestion(question, inquiry, lexicon);
   const reading =
     previous === null ? alone : followUp(alone, readQuestion(previous, inquiry, lexicon), lexicon);
-  const suits = suitability(reading.plain, reading.names.length > 0);
+  const namesGod = reading.names.length + godsMeant(reading, lexicon).length > 0;
+  const suits = suitability(reading.plain, namesGod);
   if (reading.subjects.length > 0) return { ...aboutCalendar(reading), suits };
   return { concepts: aboutAnything(reading, lexicon), reserved: [], noted: [], suits };
 }

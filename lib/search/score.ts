@@ -3,7 +3,7 @@ import type { SearchIndex } from './search-index';
 
 const SYNONYM_WEIGHT = 0.9;
 /** Two words for one idea are better than one, though not as good as two ideas. */
-const FURTHER_TERM_WEIGHT = 0.5;
+const FURTHER_TERM_WEIGHT = 0.75;
 
 /** BM25's inverse document frequency. */
 function rarity(matches: number, { size }: SearchIndex): number {

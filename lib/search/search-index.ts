@@ -32,7 +32,7 @@ const OPTIONS: Options = {
 
 const IN_WORDS: SearchOptions = {
   fields: ['heading', 'text'],
-  boost: { heading: 0.6 },
+  boost: { heading: 0.5 },
   bm25: { k: 1.2, b: 0.4, d: 0.5 },
 };
 /** A table has a tag for every row, and is no weaker for it, so length does not count here. */

@@ -1,6 +1,7 @@
 /** Turns text into the terms of the index, in the same way for a passage and for a question. */
 import { stemmer } from 'stemmer';
 
+import { IRREGULAR_FORMS } from './irregular-forms';
 import { STOP_WORDS } from './stop-words';
 
 const NUMBER_WORDS = `two three four five six seven eight nine ten eleven twelve thirteen fourteen
@@ -51,13 +52,7 @@ export function respelt(word: string): string {
 }
 
 export function termOf(word: string): string {
-  // The stemmer knows only regular plurals.
-  const singular = word
-    .replace(/(wi|kni)ves$/, '$1fe')
-    .replace(/^(wo|fisher|crafts)?men$/, '$1man')
-    .replace(/^children$/, 'child')
-    .replace(/^feet$/, 'foot');
-  return respelt(stemmer(singular));
+  return respelt(stemmer(IRREGULAR_FORMS.get(word) ?? word));
 }
 
 export interface Word {

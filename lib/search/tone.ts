@@ -9,7 +9,7 @@ const GORE = [
   /\b(breasts?|throats?) (\w+ ){0,2}(opened|cut)\b/,
   /\b(cut\w*|struck|strik\w+|smote) off (\w+ ){1,2}heads?\b|\bheads? (\w+ ){0,2}(cut|struck) off/,
   /\b(flayed (human |skin|victim|wom|person)|(was|were|and|they|been) (\w+ )?(flayed|skinned|beheaded|decapitated))/,
-  /\b(skins?|heads|blood) (\w+ ){0,4}(victims?|captives?|sacrificed)\b|\bthigh skin\b/,
+  /\b(skins?|heads|blood) (\w+ ){0,4}(victims?|captives?|sacrificed)\b|\b(thigh skin|sacrificed (virgin|girl))\b/,
   /\b(palpitating|reeking|disembowel\w*|impaled|spitted|slaughtered|human flesh|(burn(ed|t)|buried|thrown down) alive|living (cargo|altar)|smoking hearts|human hearts)\b/,
   /\b(flesh|bod(y|ies)) (\w+ ){0,5}(eaten|cooked)\b|\b(ate|eaten|eat|cooked|carving) the (flesh|bodies)/,
   /\b(children|infants|babes|babies|boys|girls) (\w+ ){0,6}(sacrificed|slain|killed|immolated|butchered|drowned|to death)\b/,
@@ -54,6 +54,11 @@ export function toneOf({ heading, text }: BookPassage): Tone {
 const GENTLE_WEIGHTS: Record<Tone, number> = { gentle: 1, sacrifice: 0.85, graphic: 0 };
 const COSTUME_WEIGHT = 0.6;
 
+export function asksAboutLooks(question: string): boolean {
+  // A list says what a god wears, and never why.
+  return ASKS_ABOUT_LOOKS.test(question) && !/\bwhy\b/.test(question);
+}
+
 export function soundsDesperate(question: string): boolean {
   return DESPAIR.test(plainText(question));
 }
@@ -67,8 +72,7 @@ function asksAboutSacrifice(question: string, namesGod: boolean): boolean {
 /** What a passage's score is multiplied by, for a question given as plain text. */
 export function suitability(question: string, namesGod: boolean): (passage: BookEntry) => number {
   const isGentle = !asksAboutSacrifice(question, namesGod);
-  // A list says what a god wears, and never why.
-  const wantsCostume = namesGod && ASKS_ABOUT_LOOKS.test(question) && !/\bwhy\b/.test(question);
+  const wantsCostume = namesGod && asksAboutLooks(question);
   return ({ tone, heading }) =>
     (isGentle ? GENTLE_WEIGHTS[tone] : 1) *
     (!wantsCostume && COSTUME_HEADING.test(heading) ? COSTUME_WEIGHT : 1);

@@ -17,6 +17,7 @@ test.each([
   ['Te\u0304zcatlipoca’s', 'Tezcatlipoca'],
   ['13 days', 'thirteen day'],
   ['midwives', 'midwife'],
+  ['taught', 'teaching'],
 ])('%s and %s are indexed alike', (one, other) => {
   expect(termsOf(one)).toEqual(termsOf(other));
 });
