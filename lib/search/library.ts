@@ -1,3 +1,4 @@
+import { GUIDE_WORK } from '../ask/protocol';
 import { BOOKS, type PageReference } from '../content/books';
 import { itemAt } from '../item-at';
 import { choose } from './choose';
@@ -5,6 +6,7 @@ import { liesOn } from './citations';
 import type { BookPassage, Corpus, NoteEntry } from './corpus';
 import type { Inquiry } from './inquiry';
 import { openLexicon, type Lexicon } from './lexicon';
+import { locatorOf } from './locator';
 import { GUIDE, type Passage } from './passage';
 import { readQuery } from './query';
 import { soundsDesperate } from './tone';
@@ -17,13 +19,14 @@ export interface Library {
   passagesOnPage(reference: PageReference): Passage[];
 }
 
-function fromBook({ id, book, pages, text }: BookPassage): Passage {
-  const locator = pages.length > 1 ? `pp. ${pages[0]}–${pages.at(-1)}` : `p. ${pages[0]}`;
-  return { id, book, work: BOOKS[book].title, year: BOOKS[book].year, locator, text };
+function fromBook(passage: BookPassage): Passage {
+  const { id, book, text } = passage;
+  const { title, year } = BOOKS[book];
+  return { id, book, work: title, year, locator: locatorOf(passage), text };
 }
 
 function fromGuide({ id, title, text }: NoteEntry): Passage {
-  return { id, book: GUIDE, work: "Citlali's guide", year: 2027, locator: title, text };
+  return { id, book: GUIDE, work: GUIDE_WORK, year: 2027, locator: title, text };
 }
 
 export function openLibrary(corpus: Corpus): Library {

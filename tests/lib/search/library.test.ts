@@ -17,6 +17,12 @@ test('a quotation names its work, year and page', () => {
   });
 });
 
+test('a passage from a god’s section names the god', () => {
+  const library = libraryOf({ one: { heading: 'TEA POTL = “HE WHO POURS” > HABITS' } });
+  const [passage] = library.passagesOnPage({ book: 'spence-1923', page: 1 });
+  expect(passage.locator).toBe('p. 1, under Tea Potl');
+});
+
 test('a passage that runs over a page is found on both, and names both', () => {
   const library = libraryOf({
     long: { pages: [360, 361] },
