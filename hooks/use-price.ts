@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { useApp } from './app-context';
+import { useApp, useStores } from './app-context';
 
 type Price = { status: 'loading' } | { status: 'unavailable' } | { status: 'known'; text: string };
 
 export function usePrice() {
   const { billing } = useApp().services;
+  const { subscription } = useStores();
   const [price, setPrice] = useState<Price>({ status: 'loading' });
 
   useEffect(() => {
@@ -15,5 +16,11 @@ export function usePrice() {
     });
   }, [billing, price.status]);
 
-  return { price, askAgain: () => setPrice({ status: 'loading' }) };
+  function askAgain() {
+    setPrice({ status: 'loading' });
+    // A store that gave no price may also have failed to say that the user is subscribed.
+    void subscription.getState().checkQuietly();
+  }
+
+  return { price, askAgain };
 }

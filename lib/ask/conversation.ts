@@ -61,7 +61,7 @@ export function isFull({ exchanges }: Conversation): boolean {
   return exchanges.length >= MAX_EXCHANGES;
 }
 
-/** Puts the exchange in the place of the one with the same question, or else at the end. */
+/** Puts the exchange in its question's place, or else at the end. An answer is never replaced. */
 export function withExchange(
   conversation: Conversation,
   exchange: Exchange,
@@ -69,6 +69,7 @@ export function withExchange(
 ): Conversation {
   const exchanges = [...conversation.exchanges];
   const index = exchanges.findIndex(({ question }) => question.id === exchange.question.id);
+  if (exchanges[index]?.status === 'sent') return conversation;
   exchanges[index === -1 ? exchanges.length : index] = exchange;
   return { ...conversation, exchanges, updatedAt };
 }

@@ -2,19 +2,18 @@ export const PREDICTION_NOTE =
   'Citlali is for reflection, not prediction. No sign can tell you what will happen.';
 
 const ASKS_FOR_AN_OUTCOME = [
-  /\b(will|won'?t|shall|should) (i|we|my|our|he|she|they|it|this|things|today|tomorrow)\b/,
-  /\b(i|we)('ll| will)\b/,
+  /\b(will|won'?t|shall|should (i|we)|\w+'ll)\b/,
   /\b(going to|gonna|what will happen|in store)\b/,
   /\b(predict\w*|forecast|foretell|horoscope|fortune|future|destiny|destined|fate|doomed)\b/,
   /\b(un)?luck(y|iest)?\b/,
-  /\b(good|bad|best|right|auspicious) (day|time|date|week)\b/,
+  /\b(good|bad|best|right|auspicious) (day|time|date|week|for (me|my|us|our))\b/,
   /\b(voy a|vamos a|va a pasar|suerte|futuro|destino|buen d[ií]a para)\b/,
 ];
 
 const FORETELLS = [
-  /\byou('ll| will| won't| shall|('re| are) (going|likely|destined|fated|bound) to)\b/,
+  /\b(will|won't|shall|\w+'ll)\b/,
+  /\b(is|are|you're) (going|likely|destined|fated|bound) to\b/,
   /\byour (future|fate|destiny|fortune|luck)\b/,
-  /\b(today|tomorrow|this (day|week|month|year|trecena)|things|your \w+) (will|is going to)\b/,
   /\byou (can|should|may) expect\b/,
   /\b(vas a|tu (futuro|destino|suerte))\b/,
 ];

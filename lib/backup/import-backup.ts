@@ -1,4 +1,4 @@
-import type { Conversation } from '../ask/conversation';
+import { citedPassageIds, type Conversation } from '../ask/conversation';
 import { groupByYear, withNewEntries, type PracticeEntry } from '../practice/entry';
 import { isSameBirthDetails, NO_BIRTH_DETAILS } from '../profile/birth-details';
 import { UnreadableValueError, type Database } from '../storage/database';
@@ -73,7 +73,9 @@ export async function importBackup(database: Database, backup: Backup, now: Date
   for (const [year, entries] of groupByYear(backup.practice)) {
     await importYear(year, entries).catch(skipIfUnreadable);
   }
-  await savePassages(database, backup.passages);
+  const cited = new Set(backup.conversations.flatMap(citedPassageIds));
+  const passages = backup.passages.filter(({ id }) => cited.has(id));
+  await savePassages(database, passages);
   await importConversations();
   // Last, because a profile ends onboarding: an interrupted import returns to its Import button.
   await importProfile().catch(skipIfUnreadable);

@@ -1,7 +1,25 @@
 import { withExchange, type Conversation } from '../ask/conversation';
-import { NO_BIRTH_DETAILS } from '../profile/birth-details';
+import { localDateAt, type IsoDate } from '../calendar/date';
+import {
+  birthProblems,
+  NO_BIRTH_DETAILS,
+  tidyBirthDetails,
+  type BirthDetails,
+} from '../profile/birth-details';
 import { newProfile, type Profile } from '../profile/profile';
 import type { Backup } from './backup-file';
+
+/** The time and place of one birth are never attached to the date of another. */
+function mergeBirth(onPhone: BirthDetails, inBackup: BirthDetails, today: IsoDate): BirthDetails {
+  const isUsable = inBackup.birthDate !== null && !birthProblems(inBackup, today).birthDate;
+  if (onPhone.birthDate === null && isUsable) return tidyBirthDetails(inBackup);
+  if (onPhone.birthDate !== inBackup.birthDate) return onPhone;
+  return {
+    birthDate: onPhone.birthDate,
+    birthTime: onPhone.birthTime ?? inBackup.birthTime,
+    birthPlaceLabel: onPhone.birthPlaceLabel ?? inBackup.birthPlaceLabel,
+  };
+}
 
 /** The phone's profile, with its gaps filled from the backup and the earlier first launch. */
 export function mergeProfile(
@@ -12,14 +30,9 @@ export function mergeProfile(
   const profile = onPhone ?? newProfile(NO_BIRTH_DETAILS, now);
   if (inBackup === null) return profile;
 
-  // The time and place of one birth must not be attached to the date of another.
-  const isSameBirth = profile.birthDate === null || profile.birthDate === inBackup.birthDate;
-  const birth = isSameBirth ? inBackup : NO_BIRTH_DETAILS;
   return {
     ...profile,
-    birthDate: profile.birthDate ?? birth.birthDate,
-    birthTime: profile.birthTime ?? birth.birthTime,
-    birthPlaceLabel: profile.birthPlaceLabel ?? birth.birthPlaceLabel,
+    ...mergeBirth(profile, inBackup, localDateAt(now)),
     reminderTime: (onPhone ?? inBackup).reminderTime,
     firstLaunchAt:
       inBackup.firstLaunchAt < profile.firstLaunchAt

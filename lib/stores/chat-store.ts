@@ -7,6 +7,7 @@ import {
   withExchange,
   withInterruptedFailed,
   type Conversation,
+  type Exchange,
   type Question,
 } from '../ask/conversation';
 import { questionTextSchema } from '../ask/protocol';
@@ -55,45 +56,37 @@ export function createChatStore({ database, answer, clock, newId }: Dependencies
       if (get().openKey === key) set({ conversation, passages });
     }
 
-    /** Resolves to null, having said so, if the question could not be saved. */
-    async function saveQuestion(conversation: Conversation, question: Question) {
-      try {
-        return await database.update(conversationSlot(conversationKey(conversation)), (stored) =>
-          withExchange(stored ?? conversation, { status: 'sending', question }, now()),
-        );
-      } catch {
-        set({ problem: 'not-saved' });
-        return null;
-      }
+    function saveQuestion(conversation: Conversation, question: Question) {
+      return database.update(conversationSlot(conversationKey(conversation)), (stored) =>
+        withExchange(stored ?? conversation, { status: 'sending', question }, now()),
+      );
     }
 
-    /** Resolves to the conversation as it is now stored: null if it was deleted meanwhile. */
-    async function saveAnswer(conversation: Conversation, question: Question) {
-      try {
-        const exchange = await answer(conversation, question);
-        return await database.update(
-          conversationSlot(conversationKey(conversation)),
-          (stored) => stored && withExchange(stored, exchange, now()),
-        );
-      } catch {
-        set({ problem: 'not-saved' });
-        return conversation;
-      }
+    /** Saves nothing if the conversation was deleted while its answer was on the way. */
+    function saveOutcome(key: string, exchange: Exchange) {
+      return database.update(
+        conversationSlot(key),
+        (stored) => stored && withExchange(stored, exchange, now()),
+      );
     }
 
     async function ask(conversation: Conversation, question: Question) {
       const key = conversationKey(conversation);
+      let lastSaved = get().conversation;
       set({ openKey: key, problem: null });
       awaited.set(key, question.id);
-
-      let stored = await saveQuestion(conversation, question);
-      if (stored) {
+      try {
+        lastSaved = await saveQuestion(conversation, question);
         if (get().draft.trim() === question.text) set({ draft: '' });
-        await show(stored);
-        stored = await saveAnswer(stored, question);
+        await show(lastSaved);
+        lastSaved = await saveOutcome(key, await answer(lastSaved, question));
+      } catch {
+        // A new conversation that was never saved must not stay open.
+        const openKey = lastSaved && conversationKey(lastSaved);
+        if (get().openKey === key) set({ problem: 'not-saved', openKey });
       }
       awaited.delete(key);
-      if (stored) await show(stored);
+      if (lastSaved) await show(lastSaved);
     }
 
     function isWaiting(): boolean {

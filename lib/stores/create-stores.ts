@@ -71,6 +71,7 @@ export function createStores(services: Services, closed: AbortSignal) {
         reminder.getState().sync(),
         services.connectivity.isOnline().then((online) => connection.setState({ online })),
       ];
+      // Only now: with an old failed check still standing, a later time could show the paywall.
       day.getState().readClock();
       await Promise.all(checks);
     },

@@ -1,3 +1,5 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
+
 import type { Services } from '../services';
 import type { Stores } from './create-stores';
 
@@ -28,6 +30,12 @@ export function followChanges(
     day.subscribe(({ now }, before) => {
       const end = subscription.getState().cache?.trialEndsAt;
       if (end && before.now.toISOString() < end && end <= now.toISOString()) check();
+    }),
+
+    // One timeout must not leave a subscriber at the paywall.
+    day.subscribe(({ now }, before) => {
+      const { answer, checkQuietly } = subscription.getState();
+      if (answer?.status === 'unreachable' && !isSameMinute(now, before.now)) void checkQuietly();
     }),
   ];
   for (const unsubscribe of subscriptions) closed.addEventListener('abort', unsubscribe);

@@ -44,6 +44,17 @@ export function createReminderStore(
       await matchProfile();
     }
 
+    async function turnOn() {
+      if (!(await reminders.requestPermission())) return set({ problem: 'denied' });
+      try {
+        await change({ reminderEnabled: true });
+      } catch (error) {
+        // The switch must not show a reminder that was never scheduled.
+        await change({ reminderEnabled: false });
+        throw error;
+      }
+    }
+
     async function inTurn(task: () => Promise<void>) {
       if (closed.aborted) return;
       await enqueue(task).catch(() => set({ problem: 'failed' }));
@@ -51,11 +62,7 @@ export function createReminderStore(
 
     return {
       problem: null,
-      turnOn: () =>
-        inTurn(async () => {
-          if (await reminders.requestPermission()) await change({ reminderEnabled: true });
-          else set({ problem: 'denied' });
-        }),
+      turnOn: () => inTurn(turnOn),
       turnOff: () => inTurn(() => change({ reminderEnabled: false })),
       setTime: (reminderTime) => inTurn(() => change({ reminderTime })),
       sync: () => inTurn(matchProfile),

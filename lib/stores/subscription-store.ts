@@ -14,7 +14,10 @@ interface SubscriptionState {
   /** The cache could not be read or saved, so there may be no grace while offline. */
   cacheFailed: boolean;
   load(): Promise<void>;
+  /** Forgets an earlier failure first, so that it shows no paywall while the store is asked. */
   check(): Promise<StoreAnswer>;
+  /** Leaves the screen as it is until the store answers. */
+  checkQuietly(): Promise<StoreAnswer>;
   restore(): Promise<StoreAnswer>;
   subscribe(): Promise<PurchaseOutcome>;
 }
@@ -32,6 +35,8 @@ export function createSubscriptionStore({ billing, database, day, profile }: Dep
 
   return createStore<SubscriptionState>((set, get) => {
     async function remember(answer: StoreAnswer): Promise<StoreAnswer> {
+      // A cache that failed to load is not an empty one: read it again before replacing it.
+      if (get().cacheFailed) await get().load();
       day.getState().readClock();
       const cache = cacheAfterCheck({
         now: day.getState().now,
@@ -50,15 +55,8 @@ export function createSubscriptionStore({ billing, database, day, profile }: Dep
       return answer;
     }
 
-    function askStore(question: () => Promise<StoreAnswer>): Promise<StoreAnswer> {
-      // An earlier failure says nothing about this attempt, and must not show a paywall meanwhile.
+    function forgetFailure() {
       if (get().answer?.status === 'unreachable') set({ answer: null });
-      return enqueue(async () => {
-        const answer = await question();
-        // A cache that failed to load is not an empty one: read it again before replacing it.
-        if (get().cacheFailed) await get().load();
-        return remember(answer);
-      });
     }
 
     return {
@@ -74,14 +72,23 @@ export function createSubscriptionStore({ billing, database, day, profile }: Dep
         });
       },
 
-      check: () => askStore(() => billing.getEntitlement()),
+      check() {
+        forgetFailure();
+        return enqueue(async () => {
+          // A check that was ahead in the queue may have failed since.
+          forgetFailure();
+          return remember(await billing.getEntitlement());
+        });
+      },
 
-      restore: () => askStore(() => billing.restore()),
+      checkQuietly: () => enqueue(async () => remember(await billing.getEntitlement())),
+
+      restore: () => enqueue(async () => remember(await billing.restore())),
 
       async subscribe() {
         const outcome = await billing.subscribe();
-        if (outcome === 'purchased') await get().check();
-        return outcome;
+        if (outcome !== 'purchased') return outcome;
+        return (await get().check()).status === 'active' ? 'purchased' : 'pending';
       },
     };
   });

@@ -85,3 +85,8 @@ export function holdBack(service, method) {
   });
   return { called, release };
 }
+
+/** Lets everything that is not waiting for the test run to its end. */
+export function settle() {
+  return new Promise((resolve) => setImmediate(resolve));
+}

@@ -3,6 +3,7 @@ import { describeImport } from '../../../lib/backup/messages';
 import {
   backupOf,
   exportFrom,
+  holdBack,
   importInto,
   launchStores,
   newPhone,
@@ -51,6 +52,42 @@ describe('import', () => {
       birthDate: '1980-05-05',
       birthTime: null,
       birthPlaceLabel: null,
+    });
+  });
+
+  test('a birth date in the future is not taken', async () => {
+    const phone = await onboardedPhone();
+    await importInto(phone, { ...sample, profile: { ...sample.profile, birthDate: '2999-01-01' } });
+    expect(stored(phone, 'profile').birthDate).toBeNull();
+  });
+
+  describe('of an answer to a question that failed on this phone', () => {
+    async function openUnanswered() {
+      const [conversation] = sample.conversations;
+      const { question } = conversation.exchanges[0];
+      const exchanges = [{ status: 'failed', question, failure: { kind: 'offline' } }];
+      const phone = await onboardedPhone();
+      await importInto(phone, { ...sample, conversations: [{ ...conversation, exchanges }] });
+      phone.files.toPick = JSON.stringify(sample);
+      const { chat, backup } = await launchStores(phone);
+      await chat.getState().open(storedKeys(phone, 'conversation/')[0]);
+      return { phone, chat, backup, question };
+    }
+
+    test('it shows in the open conversation', async () => {
+      const { chat, backup } = await openUnanswered();
+      await backup.getState().importFile();
+      expect(chat.getState().conversation.exchanges[0].status).toBe('sent');
+    });
+
+    test('it outlasts a retry that fails afterwards', async () => {
+      const { phone, chat, backup, question } = await openUnanswered();
+      const reply = holdBack(phone.askServer, 'ask');
+      const retry = chat.getState().retry(question);
+      await backup.getState().importFile();
+      reply.release('malformed');
+      await retry;
+      expect(chat.getState().conversation.exchanges[0].status).toBe('sent');
     });
   });
 

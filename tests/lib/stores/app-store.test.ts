@@ -4,11 +4,10 @@ import {
   importInto,
   launchStores,
   onboardedPhone,
+  settle,
   storedEntries,
   TODAY,
 } from '../../support/phone';
-
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 test('launch reads only the profile, the entitlement and this year’s practice', async () => {
   const phone = await onboardedPhone();
@@ -86,6 +85,20 @@ describe('deleting all data', () => {
     await backup.getState().exportFile();
     await app.getState().deleteAllData();
     expect(phone.files.shared).toBeNull();
+  });
+
+  test('it stops an export that is under way', async () => {
+    const phone = await onboardedPhone();
+    const share = jest.spyOn(phone.backupFiles, 'share');
+    const { app, backup } = await launchStores(phone);
+    await Promise.all([backup.getState().exportFile(), app.getState().deleteAllData()]);
+    expect(share).not.toHaveBeenCalled();
+  });
+
+  test('it does not claim success if the reminder cannot be cancelled', async () => {
+    const phone = await onboardedPhone({ reminderEnabled: true });
+    jest.spyOn(phone.reminders, 'cancel').mockRejectedValue(new Error('No service'));
+    expect(await (await launchStores(phone)).app.getState().deleteAllData()).toBe(false);
   });
 
   test('it removes damaged values too', async () => {

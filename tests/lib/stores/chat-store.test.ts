@@ -115,6 +115,13 @@ test('a full conversation of the longest messages is stored, and the next questi
   expect(storedKeys(phone, 'conversation/')).toHaveLength(2);
 });
 
+test('a new conversation whose first question cannot be saved is not left open', async () => {
+  const { phone, send, current } = await openChat();
+  phone.switches.setState({ writes: 'fail' });
+  await send('Who is Tlaloc?');
+  expect(current()).toMatchObject({ openKey: null, problem: 'not-saved' });
+});
+
 describe('an answer that arrives late', () => {
   const LATE = { text: 'Late.', citations: [], refusal: false };
 

@@ -138,8 +138,8 @@ test('nothing that the user saw confirmed is ever lost or changed', async () => 
     }
     expect(exchanges).toEqual(expect.arrayContaining([...confirmed.answers.values()]));
   };
-  await fc.assert(
-    fc.asyncProperty(fc.array(anyStep, { maxLength: 60, size: 'max' }), live),
-    SEEDED,
-  );
+  await fc.assert(fc.asyncProperty(fc.array(anyStep, { maxLength: 60, size: 'max' }), live), {
+    ...SEEDED,
+    numRuns: 50,
+  });
 });

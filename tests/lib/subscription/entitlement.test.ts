@@ -11,7 +11,7 @@ const UNREACHABLE = { status: 'unreachable' };
 const cached = (status, age) => ({
   status,
   checkedAt: ago(age),
-  trialEndsAt: null,
+  trialEndsAt: ago(23 * DAY),
   expiresAt: null,
 });
 
