@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { DateField, TimeField } from './components/native/date-and-time-fields';
 import { Pager } from './components/native/pager';
 import { Root } from './components/shell/root';
+import { announce } from './lib/device/announce';
 import { createAskServer } from './lib/device/ask-server';
 import { createBackupFiles } from './lib/device/backup-files';
 import { createBilling } from './lib/device/billing';
@@ -32,6 +33,7 @@ const services: Services = {
   newId: randomUUID,
   confirm,
   tick,
+  announce,
 };
 
 const app = {

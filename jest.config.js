@@ -17,6 +17,8 @@ const flowsOn = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/{flows,device}/**/*.test.{ts,tsx}'],
+  // Metro reads the source too. In the compiled build, worklets capture all of React Native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['<rootDir>/tests/support/native-mocks.js'],
   transformIgnorePatterns,
 });

@@ -1,24 +1,25 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { PageDots } from '../components/onboarding/page-dots';
-import { BirthPage, CorrelationPage, CountPage } from '../components/onboarding/pages';
+import { BirthPage, CorrelationPage, CountPage, PAGE_TITLES } from '../components/onboarding/pages';
 import { Button } from '../components/ui/button';
 import { IconButton } from '../components/ui/icon-button';
 import { Text } from '../components/ui/text';
 import { TextLink } from '../components/ui/text-link';
 import { useApp } from '../hooks/app-context';
 import { showSaveFailure } from '../hooks/show-toast';
+import { useAnnouncement } from '../hooks/use-announcement';
+import { useBackButton } from '../hooks/use-back-button';
 import { useBirthForm } from '../hooks/use-birth-form';
 import { useColors } from '../hooks/use-colors';
 import { useProfile } from '../hooks/use-profile';
 import { NO_BIRTH_DETAILS } from '../lib/profile/birth-details';
 import { TRIAL_DAYS } from '../lib/subscription/entitlement';
-import { SPACE, TOUCH_TARGET } from '../lib/theme';
+import { LIMITED_TEXT_SCALE, SPACE, TOUCH_TARGET } from '../lib/theme';
 
-const PAGE_COUNT = 3;
-const LAST_PAGE = PAGE_COUNT - 1;
+const LAST_PAGE = PAGE_TITLES.length - 1;
 
 export default function OnboardingScreen() {
   const colors = useColors();
@@ -26,15 +27,8 @@ export default function OnboardingScreen() {
   const { finishOnboarding } = useProfile();
   const form = useBirthForm(NO_BIRTH_DETAILS);
   const [page, setPage] = useState(0);
-
-  useEffect(() => {
-    if (page === 0) return;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPage(page - 1);
-      return true;
-    });
-    return () => backButton.remove();
-  }, [page]);
+  useBackButton(() => setPage(page - 1), page > 0);
+  useAnnouncement(PAGE_TITLES[page]);
 
   function begin() {
     const birth = form.validate();
@@ -52,7 +46,7 @@ export default function OnboardingScreen() {
             <IconButton icon="chevron-left" label="Back" onPress={() => setPage(page - 1)} />
           )}
         </View>
-        <PageDots page={page} count={PAGE_COUNT} />
+        <PageDots page={page} count={PAGE_TITLES.length} />
         <View style={styles.trailing}>
           {page < LAST_PAGE && <TextLink role="button" label="Skip" centred onPress={begin} />}
         </View>
@@ -70,7 +64,7 @@ export default function OnboardingScreen() {
         ) : (
           <Button label="Begin" kind="main" onPress={begin} />
         )}
-        <Text variant="caption" color="muted" centred maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="muted" centred maxFontSizeMultiplier={LIMITED_TEXT_SCALE}>
           A free {TRIAL_DAYS}-day trial of everything starts now. Today, your birth sign and the
           guide stay free.
         </Text>

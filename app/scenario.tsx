@@ -7,7 +7,6 @@ import { Loading } from '../components/ui/loading';
 import { Notice, UnreadableNotice } from '../components/ui/notice';
 import { Screen } from '../components/ui/screen';
 import { useApp, useStores } from '../hooks/app-context';
-import { useAnnouncement } from '../hooks/use-announcement';
 import { usePracticeOn } from '../hooks/use-practice';
 import { useShowOnDial } from '../hooks/use-show-on-dial';
 import type { ChoiceOutcome } from '../lib/stores/practice-store';
@@ -20,7 +19,6 @@ export default function ScenarioScreen() {
   const [date, setDate] = useState(day.getState().today);
   const [outcome, setOutcome] = useState<ChoiceOutcome | null>(null);
   const dayOfPractice = usePracticeOn(date);
-  useAnnouncement(outcome === 'saved' ? 'Your choice is saved.' : null);
 
   async function choose(choiceIndex: number) {
     const result = await practice.getState().choose(date, choiceIndex);

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import * as pickerFields from '../components/native/date-and-time-fields';
 import { Root } from '../components/shell/root';
+import { announce } from '../lib/device/announce';
 import { createAskServer } from '../lib/device/ask-server';
 import { createBackupFiles } from '../lib/device/backup-files';
 import { confirm } from '../lib/device/confirm';
@@ -30,6 +31,7 @@ const services: Services = {
   confirm: inBrowser ? browser.confirm : confirm,
   newId: randomUUID,
   tick,
+  announce: inBrowser ? () => {} : announce,
 };
 
 const { DateField, TimeField } = inBrowser ? typedFields : pickerFields;

@@ -1,9 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak the text when it appears. iOS has no live regions. */
+import { useApp } from './app-context';
+
+/** Has a screen reader speak the text when it comes into view. iOS has no live regions. */
 export function useAnnouncement(text: string | null | undefined) {
+  const { announce } = useApp().services;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text && isFocused) announce(text);
+  }, [text, isFocused, announce]);
 }

@@ -92,4 +92,6 @@ export interface Services {
   confirm(confirmation: Confirmation): Promise<boolean>;
   /** A light haptic tap. */
   tick(): void;
+  /** Has the screen reader, if one is on, speak the text. */
+  announce(text: string): void;
 }

@@ -51,3 +51,5 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 20, xl: 32 };
 export const RADIUS = 5;
 export const LINE_WIDTH = 1.5;
 export const TOUCH_TARGET = 44;
+/** How far text may grow where more would break a word or crowd out a control. */
+export const LIMITED_TEXT_SCALE = 1.4;

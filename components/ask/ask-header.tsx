@@ -6,7 +6,7 @@ import { useBirthPair } from '../../hooks/use-profile';
 import { useToday } from '../../hooks/use-today';
 import { pairForDate } from '../../lib/calendar/count';
 import { pairName } from '../../lib/content/sign-names';
-import { RADIUS, SPACE } from '../../lib/theme';
+import { LIMITED_TEXT_SCALE, RADIUS, SPACE } from '../../lib/theme';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 
@@ -28,7 +28,7 @@ export function AskHeader({ onNew }: { onNew(): void }) {
         <IconButton icon="plus" label="New conversation" onPress={onNew} />
       </View>
       <View style={[styles.chip, { backgroundColor: colors.tint }]}>
-        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" maxFontSizeMultiplier={LIMITED_TEXT_SCALE}>
           Today: {pairName(today)}
           {birth && ` · Born: ${pairName(birth)}`}
         </Text>

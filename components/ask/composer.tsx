@@ -2,16 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/app-context';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useColors } from '../../hooks/use-colors';
 import { MAX_QUESTION_CHARACTERS } from '../../lib/ask/protocol';
 import { characterCount } from '../../lib/characters';
-import { RADIUS, SPACE } from '../../lib/theme';
-import { FieldError, Input } from '../ui/field';
+import { LIMITED_TEXT_SCALE, RADIUS, SPACE } from '../../lib/theme';
+import { Input } from '../ui/field';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 const SHOW_COUNT_FROM = 400;
+const TOO_LONG = 'Too long to send.';
 
 export function Composer({ waiting, onSend }: { waiting: boolean; onSend(text: string): void }) {
   const colors = useColors();
@@ -19,12 +21,10 @@ export function Composer({ waiting, onSend }: { waiting: boolean; onSend(text: s
   // Not the input's `maxLength`, which counts UTF-16 units and silently cuts pasted text.
   const length = characterCount(draft.trim());
   const tooLong = length > MAX_QUESTION_CHARACTERS;
+  useAnnouncement(tooLong ? TOO_LONG : null);
 
   return (
     <View style={[styles.composer, { borderColor: colors.rule }]}>
-      {tooLong && (
-        <FieldError message={`Keep your question to ${MAX_QUESTION_CHARACTERS} characters.`} />
-      )}
       <View style={styles.row}>
         <Input
           aria-label="Your question"
@@ -45,8 +45,12 @@ export function Composer({ waiting, onSend }: { waiting: boolean; onSend(text: s
         </Touchable>
       </View>
       {length >= SHOW_COUNT_FROM && (
-        <Text variant="caption" color={tooLong ? 'cochineal' : 'muted'}>
-          {length} of {MAX_QUESTION_CHARACTERS}
+        <Text
+          variant="caption"
+          color={tooLong ? 'cochineal' : 'muted'}
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+        >
+          {length} of {MAX_QUESTION_CHARACTERS} characters. {tooLong && TOO_LONG}
         </Text>
       )}
     </View>

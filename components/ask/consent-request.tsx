@@ -1,6 +1,8 @@
-import { useProfile } from '../../hooks/use-profile';
 import { showSaveFailure } from '../../hooks/show-toast';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useBackButton } from '../../hooks/use-back-button';
+import { useOnLeave } from '../../hooks/use-on-leave';
+import { useProfile } from '../../hooks/use-profile';
 import { ProfileNotice } from '../birth/profile-notice';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
@@ -12,6 +14,8 @@ const TITLE = 'Before you ask';
 export function ConsentRequest({ onAgreed, onDeclined }: { onAgreed(): void; onDeclined(): void }) {
   const { change } = useProfile();
   useAnnouncement(TITLE);
+  useBackButton(onDeclined);
+  useOnLeave(onDeclined);
   return (
     <Screen>
       <Text variant="display" role="heading">

@@ -58,8 +58,10 @@ export function Dial({ pair, onStep }: DialProps) {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }, completed) => {
-      if (completed) onStep(translationX < 0 ? 1 : -1);
+    .onEnd(({ translationX, velocityX }, completed) => {
+      // Translation counts from where the swipe was recognised, so a short flick has none.
+      const direction = Math.sign(translationX || velocityX);
+      if (completed && direction !== 0) onStep(-direction);
     });
 
   return (

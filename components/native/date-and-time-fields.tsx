@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { DateFieldProps, TimeFieldProps } from '../../hooks/app-context';
@@ -10,8 +9,8 @@ const OPENING_DATE = '2000-01-01';
 const NOON = '12:00';
 
 /** The pickers work in instants. Noon exists on every day, and no clock change moves its date. */
-function localInstant(date: IsoDate, time = NOON): Date {
-  return parseISO(`${date}T${time}`);
+function localNoon(date: IsoDate): Date {
+  return parseISO(`${date}T${NOON}`);
 }
 
 export function DateField({ value, earliest, latest, onChange, ...field }: DateFieldProps) {
@@ -21,23 +20,25 @@ export function DateField({ value, earliest, latest, onChange, ...field }: DateF
       chosen={value && formatDate(value)}
       picker={{
         mode: 'date',
-        value: localInstant(value ?? OPENING_DATE),
+        value: localNoon(value ?? OPENING_DATE),
         // Android stops at 1970 unless it is given both limits.
-        minimumDate: localInstant(earliest),
-        maximumDate: localInstant(latest),
+        minimumDate: localNoon(earliest),
+        maximumDate: localNoon(latest),
       }}
       onPick={(instant) => onChange(localDateAt(instant))}
     />
   );
 }
 
+/** In UTC, because Hermes and the system can disagree on a zone's offset on a past date. */
 export function TimeField({ value, onChange, ...field }: TimeFieldProps) {
+  const instant = parseISO(`${OPENING_DATE}T${value ?? NOON}Z`);
   return (
     <PickerField
       {...field}
       chosen={value}
-      picker={{ mode: 'time', value: localInstant(OPENING_DATE, value ?? NOON) }}
-      onPick={(instant) => onChange(lightFormat(instant, 'HH:mm'))}
+      picker={{ mode: 'time', value: instant, timeZoneName: 'UTC' }}
+      onPick={(picked) => onChange(picked.toISOString().slice(11, 16))}
     />
   );
 }

@@ -12,7 +12,13 @@ interface PickerFieldProps {
   error?: string;
   /** The chosen value in words, or null while there is none. */
   chosen: string | null;
-  picker: { mode: 'date' | 'time'; value: Date; minimumDate?: Date; maximumDate?: Date };
+  picker: {
+    mode: 'date' | 'time';
+    value: Date;
+    minimumDate?: Date;
+    maximumDate?: Date;
+    timeZoneName?: string;
+  };
   onPick(value: Date): void;
 }
 
@@ -29,14 +35,10 @@ export function PickerField({ label, error, chosen, picker, onPick }: PickerFiel
       const display = picker.mode === 'date' ? 'spinner' : 'default';
       DateTimePickerAndroid.open({ ...picker, display, onValueChange });
     } else {
-      setShowsWheels(!showsWheels);
+      // The wheels report only a change, so the value that they open on counts as chosen.
+      if (chosen === null) onPick(picker.value);
+      setShowsWheels(chosen === null || !showsWheels);
     }
-  }
-
-  // The wheels report only a change, so Done also takes the value that they opened on.
-  function finish() {
-    onPick(picker.value);
-    setShowsWheels(false);
   }
 
   return (
@@ -48,10 +50,10 @@ export function PickerField({ label, error, chosen, picker, onPick }: PickerFiel
       >
         <Text color={chosen === null ? 'muted' : 'ink'}>{text}</Text>
       </Touchable>
-      {showsWheels && (
+      {showsWheels && chosen !== null && (
         <>
           <DateTimePicker {...picker} display="spinner" onValueChange={onValueChange} />
-          <Button label="Done" onPress={finish} />
+          <Button label="Done" onPress={() => setShowsWheels(false)} />
         </>
       )}
     </Field>

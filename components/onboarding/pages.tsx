@@ -3,6 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useBackup } from '../../hooks/use-backup';
 import type { BirthForm } from '../../hooks/use-birth-form';
 import { BOOKS } from '../../lib/content/books';
+import {
+  isSameBirthDetails,
+  NO_BIRTH_DETAILS,
+  tidyBirthDetails,
+} from '../../lib/profile/birth-details';
 import { SPACE } from '../../lib/theme';
 import { BirthFields } from '../birth/birth-fields';
 import { SignTable } from '../glyph/sign-table';
@@ -14,6 +19,12 @@ import { Screen } from '../ui/screen';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { TextLink } from '../ui/text-link';
+
+export const PAGE_TITLES = [
+  'Every day has a name',
+  'For reflection, not prediction',
+  'Find your birth sign',
+] as const;
 
 function Introduction({ title, children }: { title: string; children: string }) {
   return (
@@ -30,7 +41,7 @@ export function CountPage() {
   return (
     <Screen>
       <SignTable />
-      <Introduction title="Every day has a name">
+      <Introduction title={PAGE_TITLES[0]}>
         The Aztec count pairs one of twenty signs with a number from 1 to 13. All 260 pairs pass
         before one returns. Each day, Citlali offers you one short scenario, and your choices grow a
         star.
@@ -42,7 +53,7 @@ export function CountPage() {
 export function CorrelationPage() {
   return (
     <Screen>
-      <Introduction title="For reflection, not prediction">
+      <Introduction title={PAGE_TITLES[1]}>
         No sign decides your day. Scholars also disagree on exactly how the count lines up with our
         calendar, so another may show a different sign. We follow Caso and Nicholson.
       </Introduction>
@@ -55,24 +66,26 @@ export function CorrelationPage() {
   );
 }
 
+function ImportOffer() {
+  const { working, problem, importFile } = useBackup();
+  if (working) return <Loading label="Importing your backup" />;
+  return (
+    <>
+      {problem !== null && <Notice message={problem} />}
+      <TextLink role="button" label="Used Citlali before? Import a backup" onPress={importFile} />
+    </>
+  );
+}
+
 export function BirthPage({ form }: { form: BirthForm }) {
-  const backup = useBackup();
   return (
     <Screen>
-      <Introduction title="Find your birth sign">
+      <Introduction title={PAGE_TITLES[2]}>
         Add your birth date if you like. These details stay on this phone.
       </Introduction>
       <BirthFields form={form} />
-      {backup.problem !== null && <Notice message={backup.problem} />}
-      {backup.working ? (
-        <Loading label="Importing your backup" />
-      ) : (
-        <TextLink
-          role="button"
-          label="Used Citlali before? Import a backup"
-          onPress={backup.importFile}
-        />
-      )}
+      {/* An import ends onboarding, and would take typed details with it. */}
+      {isSameBirthDetails(tidyBirthDetails(form.details), NO_BIRTH_DETAILS) && <ImportOffer />}
     </Screen>
   );
 }

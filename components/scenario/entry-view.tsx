@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { ASPECTS } from '../../lib/practice/aspects';
 import type { PracticeEntry } from '../../lib/practice/entry';
 import { scenarioOfEntry } from '../../lib/practice/scenarios';
@@ -15,6 +16,7 @@ import { ScenarioDay, ScenarioStory } from './scenario-story';
 export function EntryView({ entry, children }: { entry: PracticeEntry; children?: ReactNode }) {
   const scenario = scenarioOfEntry(entry);
   const choice = scenario?.choices[entry.choiceIndex];
+  useAnnouncement(choice?.reflection);
   return (
     <Screen>
       <ScenarioDay date={entry.localDate} />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { ASPECT_IDS, ASPECTS, type Aspect } from '../../lib/practice/aspects';
 import { describeStar, type Star } from '../../lib/practice/star';
-import { NIGHT, SPACE } from '../../lib/theme';
+import { LIMITED_TEXT_SCALE, NIGHT, SPACE } from '../../lib/theme';
 import { Panel, useCellStyle } from '../ui/panel';
 import { Text } from '../ui/text';
 import { TextLink } from '../ui/text-link';
@@ -50,7 +50,7 @@ export function NightSky({ star }: { star: Star }) {
           >
             <Text
               variant="gloss"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
               style={[styles.name, aspect === picked && styles.picked]}
             >
               {ASPECTS[aspect].name}

@@ -25,6 +25,8 @@ export function Button({ label, kind = 'plain', icon, busy = false, onPress }: B
   const { fill, line, text } = KINDS[kind];
   return (
     <Touchable
+      // Without a label of its own, TalkBack would call the button just "busy".
+      aria-label={label}
       aria-busy={busy}
       disabled={busy}
       onPress={() => onPress()}

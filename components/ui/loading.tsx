@@ -1,11 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useColors } from '../../hooks/use-colors';
 import { SPACE } from '../../lib/theme';
 import { Text } from './text';
 
 export function Loading({ label }: { label: string }) {
   const colors = useColors();
+  useAnnouncement(label);
   return (
     <View style={styles.loading}>
       <ActivityIndicator color={colors.muted} aria-hidden />

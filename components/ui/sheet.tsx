@@ -2,13 +2,16 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '../../hooks/use-back-button';
 import { useColors } from '../../hooks/use-colors';
+import { useOnLeave } from '../../hooks/use-on-leave';
 import { SPACE } from '../../lib/theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -35,6 +38,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+// The library's own background and handle are stops for a screen reader that do nothing.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background, { backgroundColor: useColors().surface }]} />;
+}
+
+function Handle() {
+  return <View style={[styles.handle, { backgroundColor: useColors().muted }]} />;
+}
+
 interface SheetProps {
   title: string;
   onClosed(): void;
@@ -43,21 +55,16 @@ interface SheetProps {
 
 /** Opens when it is mounted. Unmount it in `onClosed`. */
 export function Sheet({ title, onClosed, children }: SheetProps) {
-  const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const setCovered = use(SetCovered);
   const sheet = useRef<BottomSheet>(null);
+  const close = () => sheet.current?.close();
+  useBackButton(close);
+  useOnLeave(onClosed);
 
   useEffect(() => {
     setCovered(true);
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.close();
-      return true;
-    });
-    return () => {
-      setCovered(false);
-      backButton.remove();
-    };
+    return () => setCovered(false);
   }, [setCovered]);
 
   return (
@@ -72,14 +79,14 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
         topInset={top}
         onClose={onClosed}
         backdropComponent={Backdrop}
-        backgroundStyle={{ backgroundColor: colors.surface }}
-        handleIndicatorStyle={{ backgroundColor: colors.muted }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <View style={styles.header}>
           <Text variant="title" role="heading" style={styles.fill}>
             {title}
           </Text>
-          <IconButton icon="close" label="Close" onPress={() => sheet.current?.close()} />
+          <IconButton icon="close" label="Close" onPress={close} />
         </View>
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>{children}</View>
@@ -91,6 +98,8 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  background: { borderRadius: SPACE.md, pointerEvents: 'none' },
+  handle: { alignSelf: 'center', width: 32, height: 4, margin: SPACE.sm, borderRadius: 2 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors } from '../../hooks/use-colors';
-import { FONTS } from '../../lib/theme';
+import { FONTS, LIMITED_TEXT_SCALE } from '../../lib/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -9,15 +9,12 @@ export interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
-/** Large names would break mid-word if they grew as much as body text may. */
-const MAX_LARGE_TEXT_SCALE = 1.4;
-
 export function Text({ variant = 'body', color = 'ink', centred, style, ...props }: TextProps) {
   const colors = useColors();
-  const isLarge = variant === 'display' || variant === 'title';
+  const isLarge = ['display', 'title', 'name'].includes(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_SCALE : undefined}
+      maxFontSizeMultiplier={isLarge ? LIMITED_TEXT_SCALE : undefined}
       style={[
         styles.text,
         variants[variant],

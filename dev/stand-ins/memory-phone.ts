@@ -30,6 +30,7 @@ export function createMemoryPhone(loadCorpus: Services['loadCorpus']) {
     newId: () => randomUUID(),
     confirm: async () => true,
     tick() {},
+    announce() {},
   };
 }
 

@@ -150,6 +150,8 @@ export function createBilling(connectivity: Connectivity): Billing {
       try {
         await callStore(restorePurchases, SHEET_TIMEOUT_MS);
       } catch (error) {
+        // Closing Apple's sign-in sheet says nothing about the connection.
+        if (readPurchaseError(error) === 'cancelled') return getEntitlement();
         logFailure(error);
         return { status: 'unreachable' };
       }

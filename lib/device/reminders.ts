@@ -30,6 +30,16 @@ async function allowsReminder({
 }
 
 export function createReminders(): Reminders {
+  // Without a handler, a reminder that falls due while the app is open is discarded.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
   return {
     async hasPermission() {
       return allowsReminder(await Notifications.getPermissionsAsync());

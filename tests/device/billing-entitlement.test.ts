@@ -123,3 +123,9 @@ test('managing opens the store’s page for our subscription', async () => {
     packageNameAndroid: appConfig.expo.android.package,
   });
 });
+
+test('closing the sign-in sheet of Restore is not taken for an unreachable store', async () => {
+  store.restorePurchases.mockRejectedValue(storeError(ErrorCode.UserCancelled));
+
+  expect(await launch().restore()).toEqual({ status: 'none' });
+});

@@ -18,6 +18,7 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const system = jest.mocked(Notifications);
@@ -151,4 +152,11 @@ test('unsubscribing removes the system’s listener', () => {
   unsubscribe();
 
   expect(remove).toHaveBeenCalled();
+});
+
+test('a reminder that falls due while the app is open is shown', async () => {
+  createReminders();
+  const [{ handleNotification }] = system.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
 });

@@ -47,6 +47,13 @@ test('after a restart, a row of the history opens its entry', async () => {
   expect(screen.getByText(first.reflection)).toBeVisible();
 });
 
+test('a screen reader hears the reflection', async () => {
+  const phone = { ...(await onboardedPhone()), announce: jest.fn() };
+  await openApp(phone, '/scenario');
+  await tap(first.label);
+  expect(phone.announce.mock.calls).toEqual([[first.reflection]]);
+});
+
 test('a failed write shows an error and no reflection', async () => {
   const phone = await onboardedPhone();
   await openApp(phone, '/scenario');

@@ -40,6 +40,15 @@ describe('the reminder', () => {
     expect(phone.reminders.scheduledTime()).toBe('08:00');
   });
 
+  test('the toggle reverts if the reminder cannot be scheduled', async () => {
+    const phone = await onboardedPhone();
+    jest.spyOn(phone.reminders, 'schedule').mockRejectedValue(new Error('No service'));
+    await openApp(phone, '/settings');
+    await tap('Daily reminder', 'switch');
+    expect(reminderSwitch()).not.toBeChecked();
+    expect(screen.getByText(/could not be set/)).toBeVisible();
+  });
+
   test('turning it off cancels it', async () => {
     const phone = await onboardedPhone({ reminderEnabled: true });
     await openApp(phone, '/settings');

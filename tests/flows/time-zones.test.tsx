@@ -117,10 +117,14 @@ test('a birth date before 1970 can be picked', async () => {
   expect(heading('7 Itzcuintli')).toBeVisible();
 });
 
-test('a reminder time from the system’s picker is saved as local time', async () => {
+test('the reminder time is saved as the system’s picker shows it', async () => {
   const phone = await onboardedPhone();
   await openApp(phone, '/settings', { TimeField });
   await tap(/^Reminder time/);
-  await act(async () => systemPicker().onValueChange({}, new Date('2000-01-01T21:30')));
+  expect(systemPicker()).toMatchObject({
+    timeZoneName: 'UTC',
+    value: new Date('2000-01-01T08:00Z'),
+  });
+  await act(async () => systemPicker().onValueChange({}, new Date('2000-01-01T21:30Z')));
   expect(stored(phone, 'profile').reminderTime).toBe('21:30');
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
@@ -94,6 +95,13 @@ test('the Sources sheet gives the anchor in both calendars', async () => {
   expect(screen.getByText(/13 August 1521 in the Julian.*23 August 1521/)).toBeOnTheScreen();
 });
 
+test('the Sources sheet closes when another screen opens', async () => {
+  await openApp(await onboardedPhone());
+  await tap(/why uncertain/);
+  await act(async () => router.navigate('/about'));
+  expect(heading('Sources')).toBeNull();
+});
+
 describe('the day in depth', () => {
   test('it follows the browsed date', async () => {
     await openApp(await onboardedPhone());
@@ -109,8 +117,8 @@ describe('the day in depth', () => {
   });
 
   test('a fact leads to the page that it comes from', async () => {
-    await openApp(await onboardedPhone());
-    await tap(citation(daySign(19).patron.sources));
+    await openApp(await onboardedPhone({ at: '2026-01-03T09:00' }));
+    await tap(citation(daySign(0).patron.sources));
     expect(screen.getByText(/The Gods of Mexico \(1923\), p+\. .*362/)).toBeVisible();
   });
 });
