@@ -10,3 +10,8 @@ export function shorten(text: string, limit: number): string {
   const kept = characters.slice(0, limit - 1).join('');
   return `${kept.trimEnd()}…`;
 }
+
+export function hasAtMost(limit: number, text: string): boolean {
+  // A text never has more code points than UTF-16 units, so most need no counting.
+  return text.length <= limit || characterCount(text) <= limit;
+}

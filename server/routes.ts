@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { askRequestSchema, reportRequestSchema } from '../lib/ask/protocol';
 import { Failure } from './failure';
@@ -31,6 +31,7 @@ function whileCallerWaits(reply: FastifyReply, deadlineMs: number): AbortSignal 
 
 export function addAskRoute(app: FastifyInstance, settings: Settings): void {
   const askModel = createModel(settings);
+  const schema = z.compile(askRequestSchema);
   const limits = createLimits(app, {
     route: 'ask',
     perMinute: settings.ASK_LIMIT_PER_MINUTE,
@@ -41,7 +42,7 @@ export function addAskRoute(app: FastifyInstance, settings: Settings): void {
   const options = { bodyLimit: ASK_BODY_BYTES, onRequest: limits.admit };
 
   app.post('/ask', options, async (request, reply) => {
-    const question = parseBody(askRequestSchema, request.body);
+    const question = parseBody(schema, request.body);
     const signal = whileCallerWaits(reply, settings.ASK_DEADLINE_MS);
     await limits.spend(request, reply);
     return askModel(question, signal);

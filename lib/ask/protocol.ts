@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { pairSchema } from '../calendar/pair';
-import { characterCount } from '../characters';
+import { hasAtMost } from '../characters';
 
 export const MAX_QUESTION_CHARACTERS = 500;
 export const MAX_ANSWER_CHARACTERS = 4000;
@@ -16,7 +16,7 @@ function textOfAtMost(limit: number) {
   return z
     .string()
     .regex(/\S/, 'must not be blank')
-    .refine((text) => characterCount(text) <= limit, `must have at most ${limit} characters`);
+    .refine((text) => hasAtMost(limit, text), `must have at most ${limit} characters`);
 }
 
 export const questionTextSchema = textOfAtMost(MAX_QUESTION_CHARACTERS);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isoDateSchema, type IsoDate } from '../calendar/date';
 import { formatDate } from '../calendar/format';
 import { clockTimeSchema } from '../calendar/instant';
-import { characterCount } from '../characters';
+import { hasAtMost } from '../characters';
 
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 const MAX_PLACE_CHARACTERS = 60;
@@ -13,7 +13,7 @@ export const birthDetailsSchema = z.object({
   birthTime: clockTimeSchema.nullable(),
   birthPlaceLabel: z
     .string()
-    .refine((place) => characterCount(place) <= MAX_PLACE_CHARACTERS)
+    .refine((place) => hasAtMost(MAX_PLACE_CHARACTERS, place))
     .nullable(),
 });
 
