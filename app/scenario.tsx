@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { DayNotRead } from '../components/scenario/day-not-read';
 import { EntryView } from '../components/scenario/entry-view';
 import { OpenScenario } from '../components/scenario/open-scenario';
 import { Button } from '../components/ui/button';
-import { Loading } from '../components/ui/loading';
-import { Notice, UnreadableNotice } from '../components/ui/notice';
+import { Notice } from '../components/ui/notice';
 import { Screen } from '../components/ui/screen';
 import { useApp, useStores } from '../hooks/app-context';
 import { usePracticeOn } from '../hooks/use-practice';
@@ -29,13 +29,8 @@ export default function ScenarioScreen() {
 
   switch (dayOfPractice.status) {
     case 'loading':
-      return <Loading label="Opening the day" />;
     case 'unreadable':
-      return (
-        <Screen>
-          <UnreadableNotice what="this year’s practice" onRetry={dayOfPractice.readAgain} />
-        </Screen>
-      );
+      return <DayNotRead day={dayOfPractice} />;
     case 'answered':
       return (
         <EntryView entry={dayOfPractice.entry}>

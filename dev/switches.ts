@@ -11,9 +11,9 @@ export const SWITCH_POSITIONS = {
   corpus: ['loads', 'crashes'],
 } as const;
 
-export type SwitchName = keyof typeof SWITCH_POSITIONS;
+type SwitchName = keyof typeof SWITCH_POSITIONS;
 
-export type SwitchState = { [Name in SwitchName]: (typeof SWITCH_POSITIONS)[Name][number] } & {
+type SwitchState = { [Name in SwitchName]: (typeof SWITCH_POSITIONS)[Name][number] } & {
   subscribed: boolean;
   clockOffsetMs: number;
 };

@@ -6,11 +6,11 @@ import { yearOf, type PracticeEntry } from '../lib/practice/entry';
 import { foundValues, valueOf } from '../lib/storage/database';
 import { useStores } from './app-context';
 
+export type UnreadDay =
+  { status: 'loading' } | { status: 'unreadable'; year: string; readAgain(): void };
+
 type DayOfPractice =
-  | { status: 'loading' }
-  | { status: 'unreadable'; readAgain(): void }
-  | { status: 'unanswered' }
-  | { status: 'answered'; entry: PracticeEntry };
+  UnreadDay | { status: 'unanswered' } | { status: 'answered'; entry: PracticeEntry };
 
 export function usePracticeOn(date: IsoDate): DayOfPractice {
   const { years, loadYear } = useStore(useStores().practice);
@@ -22,7 +22,7 @@ export function usePracticeOn(date: IsoDate): DayOfPractice {
   }, [reading, loadYear, year]);
 
   if (!reading) return { status: 'loading' };
-  if (reading.status === 'unreadable') return { ...reading, readAgain: () => loadYear(year) };
+  if (reading.status === 'unreadable') return { ...reading, year, readAgain: () => loadYear(year) };
   const entry = valueOf(reading)?.find(({ localDate }) => localDate === date);
   return entry ? { status: 'answered', entry } : { status: 'unanswered' };
 }

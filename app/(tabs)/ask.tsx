@@ -7,7 +7,7 @@ import { ConsentRequest } from '../../components/ask/consent-request';
 import { FirstQuestions } from '../../components/ask/first-questions';
 import { OfflineBanner } from '../../components/ask/offline-banner';
 import { Transcript } from '../../components/ask/transcript';
-import { Notice, UnreadableNotice } from '../../components/ui/notice';
+import { Notice } from '../../components/ui/notice';
 import { useChat } from '../../hooks/use-chat';
 import { SPACE } from '../../lib/theme';
 
@@ -36,7 +36,10 @@ export default function AskScreen() {
           contentContainerStyle={styles.start}
         >
           {problem === 'unreadable' && openKey !== null && (
-            <UnreadableNotice what="that conversation" onRetry={() => chat.open(openKey)} />
+            <Notice
+              message="Citlali could not read that conversation. Nothing will be saved over it."
+              action={{ label: 'Try again', onPress: () => chat.open(openKey) }}
+            />
           )}
           <FirstQuestions onPick={chat.send} />
         </ScrollView>

@@ -5,7 +5,7 @@ import { HistoryRow } from '../../components/star/history-row';
 import { NightSky } from '../../components/star/night-sky';
 import { Button } from '../../components/ui/button';
 import { Loading } from '../../components/ui/loading';
-import { UnreadableNotice } from '../../components/ui/notice';
+import { Notice, UnreadableNotice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
 import { Section } from '../../components/ui/section';
 import { Text } from '../../components/ui/text';
@@ -21,7 +21,10 @@ export default function StarScreen() {
   if (status === 'failed') {
     return (
       <Screen>
-        <UnreadableNotice what="your practice" onRetry={readAgain} />
+        <Notice
+          message="Citlali could not read your practice."
+          action={{ label: 'Try again', onPress: readAgain }}
+        />
       </Screen>
     );
   }

@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { DayNotRead } from '../../components/scenario/day-not-read';
 import { EntryView } from '../../components/scenario/entry-view';
 import { NothingHere } from '../../components/shell/nothing-here';
-import { Loading } from '../../components/ui/loading';
-import { UnreadableNotice } from '../../components/ui/notice';
-import { Screen } from '../../components/ui/screen';
 import { usePracticeOn } from '../../hooks/use-practice';
 import { isoDateSchema, type IsoDate } from '../../lib/calendar/date';
 import { formatDate } from '../../lib/calendar/format';
@@ -13,13 +11,8 @@ function EntryOn({ date }: { date: IsoDate }) {
   const practice = usePracticeOn(date);
   switch (practice.status) {
     case 'loading':
-      return <Loading label="Opening the day" />;
     case 'unreadable':
-      return (
-        <Screen>
-          <UnreadableNotice what="that year’s practice" onRetry={practice.readAgain} />
-        </Screen>
-      );
+      return <DayNotRead day={practice} />;
     case 'unanswered':
       return <NothingHere message={`You made no choice on ${formatDate(date)}.`} />;
     case 'answered':

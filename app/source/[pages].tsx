@@ -32,8 +32,7 @@ export default function SourceScreen() {
   return (
     <Screen>
       <Text color="muted">
-        Word for word from old books. They carry the prejudice of their time, and may describe
-        sacrifice.
+        These old books carry the prejudice of their time, and may describe sacrifice.
       </Text>
       {pages.map((reference) => (
         <Page key={`${reference.book} ${reference.page}`} reference={reference} />

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import type { Pair } from '../../lib/calendar/pair';
 import { pairGloss, pairName } from '../../lib/content/sign-names';
-import { daySign } from '../../lib/content/signs';
 import { Text } from '../ui/text';
 
 export function PairTitle({ pair }: { pair: Pair }) {
@@ -12,7 +11,7 @@ export function PairTitle({ pair }: { pair: Pair }) {
         {pairName(pair)}
       </Text>
       <Text variant="gloss" color="muted" centred>
-        {pairGloss(pair)} · {daySign(pair.signIndex).quality}
+        {pairGloss(pair)}
       </Text>
     </View>
   );

@@ -16,8 +16,11 @@ export function Quotation({ passage, lines }: { passage: Passage; lines?: number
     <View
       style={[styles.quotation, { backgroundColor: colors.surface, borderColor: colors.turquoise }]}
     >
+      <Text variant="overline" color="turquoise">
+        Quoted word for word
+      </Text>
       <Text variant="prose" numberOfLines={lines}>
-        “{passage.text}”
+        {passage.text}
       </Text>
       <Text variant="caption" color="turquoise">
         {passage.work} ({passage.year}), {passage.locator}

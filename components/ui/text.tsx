@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useColors } from '../../hooks/use-colors';
 import { FONTS, LIMITED_TEXT_SCALE } from '../../lib/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: 'ink' | 'muted' | 'cochineal' | 'turquoise' | 'background';
   centred?: boolean;

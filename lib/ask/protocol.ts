@@ -6,7 +6,7 @@ import { hasAtMost } from '../characters';
 
 export const MAX_QUESTION_CHARACTERS = 500;
 export const MAX_ANSWER_CHARACTERS = 4000;
-export const MAX_PASSAGE_CHARACTERS = 3000;
+const MAX_PASSAGE_CHARACTERS = 3000;
 export const MAX_HISTORY_MESSAGES = 10;
 export const MAX_PASSAGES = 4;
 /** The `work` of a passage that is one of the app's own notes. */

@@ -16,9 +16,11 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 /** Consent and the permission to remind are given on one phone, and do not travel. */
 export const backupProfileSchema = profileSchema.omit({ aiConsent: true, reminderEnabled: true });
 
-const headerSchema = z.object({ app: z.literal(BACKUP_APP), format: z.int().min(1) });
+const oursSchema = z.object({ app: z.literal(BACKUP_APP) });
+const newerSchema = z.object({ format: z.int().gt(BACKUP_FORMAT) });
 
-const backupSchema = headerSchema.extend({
+const backupSchema = oursSchema.extend({
+  format: z.literal(BACKUP_FORMAT),
   exportedAt: instantSchema,
   profile: backupProfileSchema.nullable(),
   practice: z.array(practiceEntrySchema),
@@ -69,9 +71,8 @@ export function readBackup(fileText: string): { status: 'valid'; backup: Backup 
     return { status: isOurs ? 'incomplete' : 'not-a-backup' };
   }
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) return { status: 'not-a-backup' };
-  if (header.data.format > BACKUP_FORMAT) return { status: 'newer-format' };
+  if (!oursSchema.safeParse(json).success) return { status: 'not-a-backup' };
+  if (newerSchema.safeParse(json).success) return { status: 'newer-format' };
 
   const parsed = z.compile(backupSchema).safeParse(json);
   if (!parsed.success) {

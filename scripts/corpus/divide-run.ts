@@ -17,7 +17,7 @@ const COST = {
 const POINTS_BACK =
   /^([([]|(he|she|it|they|his|her|its|their|thus|but|and|for|so|hence|(\w+ )?(this|these|such))\b)/i;
 
-export function countWords(text: string): number {
+function countWords(text: string): number {
   return text.split(/\s+/).filter((piece) => /[\p{L}\d]/u.test(piece)).length;
 }
 

@@ -87,9 +87,9 @@ describe('answers', () => {
   test('a quotation card expands', async () => {
     await openAsk();
     await ask(QUESTION);
-    expect(screen.getByText(/^“/)).toHaveProp('numberOfLines');
+    expect(screen.getByText(/^Invented test text/)).toHaveProp('numberOfLines');
     await tap('Show the whole passage');
-    expect(screen.getByText(/^“/)).not.toHaveProp('numberOfLines');
+    expect(screen.getByText(/^Invented test text/)).not.toHaveProp('numberOfLines');
   });
 
   test('a question about the future gets the prediction note', async () => {

@@ -18,7 +18,7 @@ test('a past conversation opens with its quotations, without the corpus', async 
   await restartApp(phone, '/ask');
   await tap('Past conversations');
   await tap(/^Who is Tlaloc/);
-  expect(screen.getByText(/^“.*Tlaloc/)).toBeVisible();
+  expect(screen.getByText(/^Invented test text.*Tlaloc/)).toBeVisible();
 });
 
 test('a deleted conversation is gone from the list and from storage', async () => {

@@ -101,7 +101,7 @@ describe('damaged data', () => {
     const phone = await onboardedPhone();
     phone.values.set('practice/2026', '{"format":1,"da');
     await openApp(phone, '/scenario');
-    expect(screen.getByText(/could not read this year’s practice/)).toBeVisible();
+    expect(screen.getByText(/could not read your practice of 2026/)).toBeVisible();
     expect(screen.queryByText(first.label)).toBeNull();
   });
 

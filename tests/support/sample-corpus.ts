@@ -2,7 +2,7 @@ import type { BookPassage, Corpus } from '../../lib/search/corpus';
 import { makeCorpus } from '../../lib/search/make-corpus';
 
 /** Invented for tests. None of it is from the book and page that it is filed under. */
-export const SAMPLE_PASSAGES: BookPassage[] = [
+const SAMPLE_PASSAGES: BookPassage[] = [
   {
     id: 'sample-tlaloc',
     book: 'spence-1923',

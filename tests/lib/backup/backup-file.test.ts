@@ -13,6 +13,7 @@ const [conversation] = backup.conversations;
 
 test.each([
   ['re-indented', indented],
+  ['with its times respelt', text.replaceAll('.000Z', '+00:00')],
   ['with a byte-order mark', `\uFEFF${text}`],
   ['with CRLF', `${indented.replaceAll('\n', '\r\n')}\r\n`],
 ])('a backup %s reads the same', (_name, variant) => {

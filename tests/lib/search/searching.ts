@@ -5,7 +5,7 @@ import { makeCorpus } from '../../../lib/search/make-corpus';
 import { GUIDE } from '../../../lib/search/passage';
 
 export const SEVEN_DEER = { number: 7, signIndex: 6 };
-export const THREE_JAGUAR = { number: 3, signIndex: 13 };
+const THREE_JAGUAR = { number: 3, signIndex: 13 };
 
 /** A library of the guide and of invented passages, each given under its id. */
 export function libraryOf(texts: Record<string, string | Partial<BookPassage>>) {
