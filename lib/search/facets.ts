@@ -10,11 +10,11 @@ const FACET_WORDS: readonly [Facet, RegExp][] = [
   ],
   [
     'luck',
-    /^(luck|(un)?lucky|good|bad|(in)?auspicious|(un)?fortunate|favou?rable|cursed|omen|worr(y|ied)|positive|negative|suerte)$/,
+    /^(luck|(un)?lucky|good|bad|(in)?auspicious|(un)?fortunate|favou?rable|cursed|omen|worr(y|ied)|watch|careful|beware|positive|negative|suerte)$/,
   ],
   [
     'patron',
-    /^(patr(on|ons|ono)|gods?|goddess|deity|deities|dios|lord|rul(es?|er|ed|ing)|rige|governs?|presid\w+|charge|watch(es|ing)?|protect(s|or)?|guardian|honou?r|pray|worship|belongs?|whose)$/,
+    /^(patr(on|ons|ono)|gods?|goddess|deity|deities|dios|lord|rul(es?|er|ed|ing)|rige|governs?|presid\w+|charge|watch(es|ing)|protect(s|or)?|guardian|honou?r|pray|worship|belongs?|whose)$/,
   ],
   [
     'meaning',

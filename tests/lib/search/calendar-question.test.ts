@@ -87,3 +87,7 @@ test('a stray word cannot crowd out the sign', () => {
   });
   expect(crowded.quoted('the whole gist of today')).toContain('deer');
 });
+
+test('what to watch out for is a question about luck', () => {
+  expect(library.quoted('anything to watch out for today')[0]).toBe('deerLuck');
+});

@@ -19,8 +19,11 @@ test.each([
   expect(() => parseQuestions(`${JSON.stringify(row)}\n${line}`)).toThrow('Line 2');
 });
 
-test.each(['core', 'tuning', 'unseen'])('the %s questions are valid, with distinct ids', (name) => {
-  const path = join(__dirname, `../../../scripts/retrieval/questions/${name}.jsonl`);
-  const ids = parseQuestions(readFileSync(path, 'utf8')).map(({ id }) => id);
-  expect(new Set(ids).size).toBe(ids.length);
-});
+test.each(['core', 'tuning', 'independent'])(
+  'the %s questions are valid, with distinct ids',
+  (name) => {
+    const path = join(__dirname, `../../../scripts/retrieval/questions/${name}.jsonl`);
+    const ids = parseQuestions(readFileSync(path, 'utf8')).map(({ id }) => id);
+    expect(new Set(ids).size).toBe(ids.length);
+  },
+);
