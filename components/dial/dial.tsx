@@ -37,9 +37,12 @@ function SignCell({ index, scale }: CellProps) {
 }
 
 function NumberCell({ index }: CellProps) {
+  const number = index + 1;
+  // Upside down, these two would read as each other.
+  const isAmbiguous = number === 6 || number === 9;
   return (
-    <Text variant="name" allowFontScaling={false}>
-      {index + 1}
+    <Text variant="name" allowFontScaling={false} style={isAmbiguous && styles.underlined}>
+      {number}
     </Text>
   );
 }
@@ -91,5 +94,6 @@ export function Dial({ pair, onStep }: DialProps) {
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   centred: { alignItems: 'center' },
+  underlined: { textDecorationLine: 'underline' },
   aboveDots: { marginBottom: 14 },
 });

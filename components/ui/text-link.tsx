@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACE } from '../../lib/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -28,5 +29,5 @@ export function TextLink({ label, role = 'link', centred, onPress }: TextLinkPro
 const styles = StyleSheet.create({
   leading: { alignSelf: 'flex-start' },
   centred: { alignSelf: 'center' },
-  text: { fontWeight: '600' },
+  text: { fontWeight: '600', paddingVertical: SPACE.sm },
 });
