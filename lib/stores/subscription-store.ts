@@ -35,8 +35,9 @@ export function createSubscriptionStore({ billing, database, day, profile }: Dep
 
   return createStore<SubscriptionState>((set, get) => {
     async function remember(answer: StoreAnswer): Promise<StoreAnswer> {
-      // A cache that failed to load is not an empty one: read it again before replacing it.
-      if (get().cacheFailed) await get().load();
+      // A cache that failed to load is not an empty one. Unless memory holds an answer of the
+      // store's, read it again before replacing it.
+      if (get().cacheFailed && !get().cache?.checkedAt) await get().load();
       day.getState().readClock();
       const cache = cacheAfterCheck({
         now: day.getState().now,

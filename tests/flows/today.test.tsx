@@ -89,17 +89,23 @@ test('the day turns when the app comes to the foreground', async () => {
   expect(heading('7 Cipactli')).toBeVisible();
 });
 
-test('the Sources sheet gives the anchor in both calendars', async () => {
-  await openApp(await onboardedPhone());
-  await tap(/why uncertain/);
-  expect(screen.getByText(/13 August 1521 in the Julian.*23 August 1521/)).toBeOnTheScreen();
-});
+describe('the Sources sheet', () => {
+  // The sheet warns that its scroll view has no native handle, which no test can give it.
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterEach(() => console.warn.mockRestore());
 
-test('the Sources sheet closes when another screen opens', async () => {
-  await openApp(await onboardedPhone());
-  await tap(/why uncertain/);
-  await act(async () => router.navigate('/about'));
-  expect(heading('Sources')).toBeNull();
+  test('it gives the anchor in both calendars', async () => {
+    await openApp(await onboardedPhone());
+    await tap(/why uncertain/);
+    expect(screen.getByText(/13 August 1521 in the Julian.*23 August 1521/)).toBeOnTheScreen();
+  });
+
+  test('it closes when another screen opens', async () => {
+    await openApp(await onboardedPhone());
+    await tap(/why uncertain/);
+    await act(async () => router.navigate('/about'));
+    expect(heading('Sources')).toBeNull();
+  });
 });
 
 describe('the day in depth', () => {

@@ -86,3 +86,12 @@ test('a cache whose read fails once is not replaced as if it were empty', async 
   await settle();
   expect(phone.values.get('entitlement')).toBe(cached);
 });
+
+test('an active answer that could not be saved still gives grace in the same run', async () => {
+  const { phone, subscription } = await launchSubscriber({ subscribed: false });
+  phone.switches.setState({ writes: 'fail', subscribed: true });
+  await settle();
+  phone.switches.setState({ store: 'unreachable' });
+  await subscription.getState().check();
+  expect(subscription.getState().cache.status).toBe('active');
+});
