@@ -4,47 +4,39 @@ import numbers from '../../assets/guide/numbers.json';
 import signs from '../../assets/guide/signs.json';
 import topics from '../../assets/guide/topics.json';
 import { itemAt } from '../item-at';
-import type { PageReference } from './books';
 import { citation, pageReferenceSchema } from './citation';
 
-/** A note of the guide. It keeps two voices apart: the books' and Citlali's own. */
-export interface GuideNote {
-  id: string;
-  title: string;
-  /** What the books say, in our words. Each claim is whole sentences. */
-  record: { text: string; sources: PageReference[] }[];
-  /** Citlali's own reading, and any modern matter that the books do not know. */
-  reading: string;
-}
+const claimSchema = z.object({
+  text: z.string().endsWith('.'),
+  sources: z.array(pageReferenceSchema).min(1),
+});
 
-function parseNotes(notes: unknown[]): GuideNote[] {
-  const claim = z.object({
-    text: z.string().endsWith('.'),
-    sources: z.array(pageReferenceSchema).min(1),
-  });
-  const note = z.object({
-    id: z.string(),
-    title: z.string(),
-    record: z.array(claim).min(1),
-    reading: z.string(),
-  });
-  return z.array(note).parse(notes);
-}
+const noteSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  /** What the books say, in our words. Each claim is whole sentences. */
+  record: z.array(claimSchema).min(1),
+  /** Citlali's own reading, and any modern matter that the books do not know. */
+  reading: z.string(),
+});
+
+/** A note of the guide. It keeps two voices apart: the books' and Citlali's own. */
+export type GuideNote = z.infer<typeof noteSchema>;
 
 export function guideNotes(): GuideNote[] {
-  return parseNotes([...signs, ...numbers, ...topics]);
+  return [...signs, ...numbers, ...topics].map((note) => noteSchema.parse(note));
 }
 
 export function signNote(signIndex: number): GuideNote {
-  return itemAt(parseNotes(signs), signIndex);
+  return noteSchema.parse(itemAt(signs, signIndex));
 }
 
 export function numberNote(number: number): GuideNote {
-  return itemAt(parseNotes(numbers), number - 1);
+  return noteSchema.parse(itemAt(numbers, number - 1));
 }
 
 export function topicNotes(): GuideNote[] {
-  return parseNotes(topics);
+  return topics.map((note) => noteSchema.parse(note));
 }
 
 export function noteById(id: string): GuideNote | undefined {
