@@ -1,7 +1,7 @@
 import { addDays, jdnForDate, type IsoDate } from './date';
 import { jdnFromJulian } from './julian-day';
 import { mod } from './mod';
-import { DAYS_IN_COUNT, NUMBER_COUNT, SIGN_COUNT, type Pair } from './pair';
+import { DAYS_IN_COUNT, NUMBER_COUNT, pairAfter, SIGN_COUNT, type Pair } from './pair';
 
 export interface CountedPair extends Pair {
   /** Days since the last 1 Coatl, from 0 to 259. */
@@ -10,7 +10,7 @@ export interface CountedPair extends Pair {
 
 /** The fall of Tenochtitlan, which the Caso–Nicholson correlation takes as 1 Coatl. */
 export const ANCHOR_JDN = jdnFromJulian({ year: 1521, month: 8, day: 13 });
-const ANCHOR_SIGN_INDEX = 4;
+const ANCHOR_PAIR = { number: 1, signIndex: 4 };
 /** The traditional count opens on 1 Cipactli, eight trecenas before 1 Coatl. */
 const ANCHOR_POSITION = 8 * NUMBER_COUNT;
 
@@ -19,11 +19,7 @@ export function daysSinceAnchor(date: IsoDate): number {
 }
 
 export function pairAfterAnchor(days: number): CountedPair {
-  return {
-    number: mod(days, NUMBER_COUNT) + 1,
-    signIndex: mod(ANCHOR_SIGN_INDEX + days, SIGN_COUNT),
-    countDay: mod(days, DAYS_IN_COUNT),
-  };
+  return { ...pairAfter(ANCHOR_PAIR, days), countDay: mod(days, DAYS_IN_COUNT) };
 }
 
 export function pairForDate(isoDate: IsoDate): CountedPair {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { mod } from './mod';
+
 export const SIGN_COUNT = 20;
 export const NUMBER_COUNT = 13;
 export const DAYS_IN_COUNT = SIGN_COUNT * NUMBER_COUNT;
@@ -11,3 +13,11 @@ export const pairSchema = z.object({
 
 /** A day's name: a number from 1 to 13 and one of the twenty signs. */
 export type Pair = z.infer<typeof pairSchema>;
+
+/** The pair so many days on, or back. Each day moves the number and the sign by one. */
+export function pairAfter({ number, signIndex }: Pair, days: number): Pair {
+  return {
+    number: mod(number - 1 + days, NUMBER_COUNT) + 1,
+    signIndex: mod(signIndex + days, SIGN_COUNT),
+  };
+}

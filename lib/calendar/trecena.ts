@@ -1,5 +1,5 @@
 import { mod } from './mod';
-import { SIGN_COUNT, type Pair } from './pair';
+import { pairAfter, SIGN_COUNT, type Pair } from './pair';
 
 /** A run of thirteen days, named for its first. */
 export interface Trecena {
@@ -11,10 +11,7 @@ export interface Trecena {
 /** Each trecena opens 13 signs after the last, so 17 of them (221 days) move on by one sign. */
 const TRECENAS_PER_SIGN = 17;
 
-export function trecenaOf({ number, signIndex }: Pair): Trecena {
-  const firstSignIndex = mod(signIndex - (number - 1), SIGN_COUNT);
-  return {
-    ordinal: mod(firstSignIndex * TRECENAS_PER_SIGN, SIGN_COUNT) + 1,
-    firstDay: { number: 1, signIndex: firstSignIndex },
-  };
+export function trecenaOf(pair: Pair): Trecena {
+  const firstDay = pairAfter(pair, 1 - pair.number);
+  return { ordinal: mod(firstDay.signIndex * TRECENAS_PER_SIGN, SIGN_COUNT) + 1, firstDay };
 }

@@ -1,6 +1,5 @@
 /** Works out which sign, number or trecena a question is about, whether named or pointed at. */
-import { mod } from '../calendar/mod';
-import { NUMBER_COUNT, SIGN_COUNT, type Pair } from '../calendar/pair';
+import { pairAfter, type Pair } from '../calendar/pair';
 import type { DayNames, SignMention } from './day-names';
 import { isFacetWord } from './facets';
 import type { Inquiry } from './inquiry';
@@ -61,12 +60,11 @@ export function partsOf(pair: Pair, plain: string): Subject[] {
   ];
 }
 
-function daysPointedAt(plain: string, { number, signIndex }: Pair): Pair[] {
+function daysPointedAt(plain: string, today: Pair): Pair[] {
   if (NOWADAYS.test(plain)) return [];
-  return DAYS_FROM_TODAY.filter(([pointer]) => pointer.test(plain)).map(([, days]) => ({
-    number: mod(number - 1 + days, NUMBER_COUNT) + 1,
-    signIndex: mod(signIndex + days, SIGN_COUNT),
-  }));
+  return DAYS_FROM_TODAY.filter(([pointer]) => pointer.test(plain)).map(([, days]) =>
+    pairAfter(today, days),
+  );
 }
 
 function namedSubjects({ number, signIndex }: SignMention, plain: string): Subject[] {
