@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import type { IsoDate } from '../lib/calendar/date';
 import { yearOf, type PracticeEntry } from '../lib/practice/entry';
-import { foundValues, valueOf } from '../lib/storage/database';
+import { valueOf } from '../lib/storage/database';
+import { entriesIn } from '../lib/stores/practice-store';
 import { useStores } from './app-context';
 
 export type UnreadDay =
@@ -34,12 +35,7 @@ export function usePracticeHistory() {
     if (history === 'not-loaded') void loadHistory();
   }, [history, loadHistory]);
 
-  const newestFirst = useMemo(() => {
-    const oldestFirst = Object.entries(years).sort(([a], [b]) => Number(a) - Number(b));
-    return foundValues(oldestFirst.map(([, reading]) => reading))
-      .flat()
-      .reverse();
-  }, [years]);
+  const newestFirst = useMemo(() => entriesIn(years).reverse(), [years]);
   const unreadableYears = Object.keys(years).filter((year) => years[year]?.status === 'unreadable');
 
   return { status: history, newestFirst, unreadableYears, readAgain: loadHistory };

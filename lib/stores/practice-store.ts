@@ -4,7 +4,7 @@ import type { IsoDate } from '../calendar/date';
 import { itemAt } from '../item-at';
 import { withNewEntries, yearOf, type PracticeEntry } from '../practice/entry';
 import { entryForChoice } from '../practice/scenarios';
-import type { Database, Reading } from '../storage/database';
+import { foundValues, type Database, type Reading } from '../storage/database';
 import { practiceSlot, practiceYears } from '../storage/slots';
 import type { DayStore } from './day-store';
 
@@ -18,6 +18,12 @@ interface PracticeState {
   loadHistory(): Promise<void>;
   /** `openedOn` is the date whose scenario the user is looking at. */
   choose(openedOn: IsoDate, choiceIndex: number): Promise<ChoiceOutcome>;
+}
+
+/** The entries of the years that could be read, oldest first. */
+export function entriesIn(years: PracticeState['years']): PracticeEntry[] {
+  const oldestFirst = Object.entries(years).sort(([a], [b]) => Number(a) - Number(b));
+  return foundValues(oldestFirst.map(([, reading]) => reading)).flat();
 }
 
 export function createPracticeStore(database: Database, day: DayStore, newId: () => string) {

@@ -4,6 +4,7 @@ import type { Corpus } from '../../lib/search/corpus';
 import type { Inquiry } from '../../lib/search/inquiry';
 import { openLibrary } from '../../lib/search/library';
 import { buildIndex } from '../../lib/search/search-index';
+import { percentile } from '../percentile';
 
 /** One conversation, with every kind of question in it. */
 const QUESTIONS = [
@@ -62,13 +63,12 @@ function inquiries(): Inquiry[] {
 export function measureRetrieval(corpus: Corpus): RetrievalTimes {
   const library = openLibrary(corpus);
   const times = inquiries().map((inquiry) => millisecondsFor(() => library.search(inquiry)));
-  const later = times.slice(1).sort((a, b) => a - b);
   const texts = [
     ...corpus.passages.map(({ heading, text }) => ({ heading, text, tags: [] })),
     ...corpus.notes.map(({ title, text }) => ({ heading: title, text, tags: [] })),
   ];
   return {
-    p95Ms: itemAt(later, Math.ceil(0.95 * later.length) - 1),
+    p95Ms: percentile(times.slice(1), 0.95),
     firstQueryMs: itemAt(times, 0),
     indexingMs: millisecondsFor(() => buildIndex(texts, new Set())),
   };

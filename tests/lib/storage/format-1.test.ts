@@ -1,6 +1,6 @@
 /** What format 1 stored and exported must open, whole, in every release. Never edit the samples. */
 import { scenarioOfEntry } from '../../../lib/practice/scenarios';
-import { foundValues } from '../../../lib/storage/database';
+import { entriesIn } from '../../../lib/stores/practice-store';
 import { importInto, launchStores, newPhone } from '../../support/phone';
 import backup from '../../support/samples/backup-format-1.json';
 import storedValues from '../../support/samples/stored-format-1.json';
@@ -31,7 +31,7 @@ describe.each([
   test('opens with its practice', async () => {
     const { practice } = await launchStores(await createPhone());
     await practice.getState().loadHistory();
-    expect(foundValues(Object.values(practice.getState().years)).flat()).toEqual(backup.practice);
+    expect(entriesIn(practice.getState().years)).toEqual(backup.practice);
   });
 
   test('opens with its conversation and quotation', async () => {

@@ -1,7 +1,7 @@
 /** @jest-environment ./tests/support/time-zone-environment.js */
 import * as fc from 'fast-check';
 
-import { foundValues } from '../../../lib/storage/database';
+import { entriesIn } from '../../../lib/stores/practice-store';
 import { SEEDED } from '../../support/arbitraries';
 import {
   backupOf,
@@ -117,7 +117,7 @@ async function readEverything({ practice, conversations, chat }) {
     await chat.getState().open(key);
     exchanges.push(...chat.getState().conversation.exchanges);
   }
-  return { entries: foundValues(Object.values(practice.getState().years)).flat(), exchanges };
+  return { entries: entriesIn(practice.getState().years), exchanges };
 }
 
 test('nothing that the user saw confirmed is ever lost or changed', async () => {
